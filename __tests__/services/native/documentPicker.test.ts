@@ -40,15 +40,13 @@ describe.each([
     pickMock
       .mockReset()
       .mockResolvedValue([{uri, name: 'my drawer.json', size: 512}]);
-    keepLocalCopyMock
-      .mockReset()
-      .mockResolvedValue([
-        {
-          status: 'success',
-          sourceUri: uri,
-          localUri: 'file:///my%20cache/1/picked-file',
-        },
-      ]);
+    keepLocalCopyMock.mockReset().mockResolvedValue([
+      {
+        status: 'success',
+        sourceUri: uri,
+        localUri: 'file:///my%20cache/1/picked-file',
+      },
+    ]);
     saveDocumentsMock
       .mockReset()
       .mockResolvedValue([{uri, name: 'my drawer.json', error: null}]);
