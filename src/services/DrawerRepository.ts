@@ -17,6 +17,8 @@ export type LoadResult =
   | {status: 'missing'}
   | {status: LoadFailure};
 
+const UNREADABLE_RESULT: LoadResult = {status: 'unreadable'};
+
 /** Reads and writes drawer.json. Calls must not overlap. See docs/architecture.md. */
 export class DrawerRepository {
   readonly corruptFilePath: string;
@@ -26,6 +28,8 @@ export class DrawerRepository {
   private readonly tempFilePath: string;
   /** What drawer.json is known to hold; null when that is uncertain. */
   private savedDrawer: Drawer | null = null;
+  /** True after a load that could not read the drawer, until a copy is kept. */
+  private isCopyRequired = false;
 
   constructor(fileSystem: FileSystem) {
     this.fileSystem = fileSystem;
@@ -38,10 +42,9 @@ export class DrawerRepository {
 
   /** Completes an interrupted save and keeps a copy of an invalid file. Never rejects. */
   async load(): Promise<LoadResult> {
-    const result = await this.recoverFile().catch((): LoadResult => ({
-      status: 'unreadable',
-    }));
+    const result = await this.recoverFile().catch(() => UNREADABLE_RESULT);
     this.savedDrawer = result.status === 'valid' ? result.drawer : null;
+    this.isCopyRequired = result.status === 'unreadable';
     return result;
   }
 
@@ -85,16 +88,20 @@ export class DrawerRepository {
   // After a failed load or save, either file may be the only copy of the drawer.
   private async prepareForOverwrite(): Promise<void> {
     await this.fileSystem.mkdir(this.directory);
-    const {status} = await this.load();
+    const {status} = await this.recoverFile().catch(() => UNREADABLE_RESULT);
     if (status === 'newerVersion') {
       throw new Error(`${this.filePath} has a newer schemaVersion`);
     }
-    if (status === 'unreadable') {
+    if (
+      status === 'unreadable' ||
+      (status === 'valid' && this.isCopyRequired)
+    ) {
       if (!(await this.fileSystem.exists(this.filePath))) {
         throw new Error(`${this.tempFilePath} may be the only copy`);
       }
       await this.keepCorruptCopy();
     }
+    this.isCopyRequired = false;
   }
 
   private async readDrawer(path: string): Promise<LoadResult> {
