@@ -77,7 +77,7 @@ const createCommonFields = (random: Random) => {
     id: generateUuid({
       random: Uint8Array.from({length: 16}, () => random.getInteger(0, 255)),
     }),
-    note: Array.from({length: random.getInteger(0, 6)}, () =>
+    note: Array.from({length: random.getInteger(0, 7)}, () =>
       random.getItem(SENTENCES),
     ).join(' '),
     favourite: random.getFraction() < 0.1,
