@@ -79,4 +79,4 @@ export const CELL_PARSERS: {
 export const TYPED_FIELDS = Object.keys(CELL_PARSERS) as TypedField[];
 
 export const isValidCell = (field: TypedField, cell: string): boolean =>
-  CELL_PARSERS[field](cell) !== undefined;
+  CELL_PARSERS[field](cell.trim()) !== undefined;

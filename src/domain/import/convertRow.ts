@@ -5,11 +5,13 @@ import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../fields';
 import {formatEnumLabel} from '../labels';
 import {POSTCARD_DEFAULTS} from '../records';
 import type {PostcardInput} from '../schemas';
+import {buildNote} from './buildNote';
 import {CELL_PARSERS, TYPED_FIELDS, type TypedField} from './cellParsers';
 import {IMPORT_FIELD_LABELS, type ColumnMapping} from './columnMapping';
 import type {Column} from './readSpreadsheet';
 
 const MAX_EXCERPT_LENGTH = 40;
+const TOTAL_LABEL_PATTERN = /^(grand |sub)?totals?:?$/i;
 
 export interface ImportOptions {
   mapping: ColumnMapping;
@@ -76,10 +78,10 @@ const readFields = (
 
   for (const field of TYPED_FIELDS) {
     const columnIndex = mapping[field];
-    if (columnIndex === undefined || !cells[columnIndex]) {
+    const cell = getCell(cells, columnIndex).trim();
+    if (columnIndex === undefined || cell === '') {
       continue;
     }
-    const cell = cells[columnIndex];
     const value = CELL_PARSERS[field](cell);
     if (value === undefined) {
       adjustments.push({
@@ -104,28 +106,6 @@ const readFields = (
   return {postcard, adjustments};
 };
 
-/** A column that is both adjusted and in noteColumnIndexes gives the same line twice. */
-const joinUniqueLines = (lines: string[]): string =>
-  [...new Set(lines)].filter(Boolean).join('\n');
-
-const buildNote = (
-  noteCell: string,
-  adjustmentLines: string[],
-  columnLines: string[],
-): {note: string; isTruncated: boolean} => {
-  const note = joinUniqueLines([noteCell, ...adjustmentLines, ...columnLines]);
-  if (truncateText(note, MAX_NOTE_LENGTH) === note) {
-    return {note, isTruncated: false};
-  }
-  // adjustmentLines go first, because their reasons say that they are kept.
-  const reordered = joinUniqueLines([
-    ...adjustmentLines,
-    noteCell,
-    ...columnLines,
-  ]);
-  return {note: truncateText(reordered, MAX_NOTE_LENGTH), isTruncated: true};
-};
-
 const isRepeatedHeader = (cells: string[], columns: Column[]): boolean =>
   cells.length > 1 &&
   cells.every((cell, index) => cell === columns[index]?.heading);
@@ -137,6 +117,9 @@ export const convertRow = (
 ): ConvertedRow => {
   if (isRepeatedHeader(cells, columns)) {
     return {reasons: ['The row repeats the headings.']};
+  }
+  if (TOTAL_LABEL_PATTERN.test(cells[0])) {
+    return {reasons: ['The row looks like a total, not a postcard.']};
   }
   const {postcard, adjustments} = readFields(cells, columns, options);
   if (postcard.name === '') {

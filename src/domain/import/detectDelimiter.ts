@@ -1,4 +1,5 @@
 import {orderBy} from 'es-toolkit';
+import Papa from 'papaparse';
 import {
   countRowsOfWidth,
   findHeader,
@@ -6,7 +7,7 @@ import {
   LAYOUT_SAMPLE_SIZE,
 } from './findHeader';
 import {countKnownHeadings} from './headings';
-import {parseRows} from './parseRows';
+import {parseRows, type Row} from './parseRows';
 
 // On a tie, the character that is rarer in prose is the delimiter.
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -18,11 +19,15 @@ const scoreDelimiter = (text: string, delimiter: string) => {
   const width = getModalWidth(splitRows);
   return {
     delimiter,
+    rows,
     headingCount: countKnownHeadings(findHeader(splitRows)?.cells ?? []),
     consistentRowCount: countRowsOfWidth(splitRows, width),
     width,
   };
 };
+
+const isSingleColumn = (rows: Row[]): boolean =>
+  (findHeader(rows)?.cells.length ?? getModalWidth(rows)) === 1;
 
 /** papaparse's own guess fails on a title above the header, and on short rows. */
 export const detectDelimiter = (text: string): string => {
@@ -32,5 +37,7 @@ export const detectDelimiter = (text: string): string => {
     ['headingCount', 'consistentRowCount', 'width'],
     ['desc'],
   );
-  return best.delimiter;
+  // A plain list of names does not quote its commas, so it gets a delimiter that
+  // never occurs in text.
+  return isSingleColumn(best.rows) ? Papa.UNIT_SEP : best.delimiter;
 };

@@ -1,12 +1,19 @@
 import {maxBy} from 'es-toolkit';
 import {isValidCell, TYPED_FIELDS} from './cellParsers';
-import {countKnownHeadings, UNAMBIGUOUS_NAME_HEADINGS} from './headings';
+import {
+  countKnownHeadings,
+  isKnownHeading,
+  isNameHeading,
+  isUnambiguousHeading,
+} from './headings';
 import {isMajority} from './isMajority';
-import {normalizeKeyword} from './normalizeKeyword';
 import {isFilled, type Row} from './parseRows';
 
 /** The number of leading rows that decide the delimiter and the header. */
 export const LAYOUT_SAMPLE_SIZE = 30;
+
+// What a date column holds besides readable years: `1940s`, `35948`, `unknown`.
+const UNREADABLE_DATE_PATTERN = /\d{4}|^(\?+|-|unknown|undated|n\/a|n\.d\.)$/i;
 
 export const countRowsOfWidth = (rows: Row[], width: number): number =>
   rows.filter(row => row.cells.length === width).length;
@@ -20,15 +27,21 @@ export const getModalWidth = (sampleRows: Row[]): number => {
 };
 
 const isTypedValue = (cell: string): boolean =>
-  TYPED_FIELDS.some(field => isValidCell(field, cell.trim()));
+  TYPED_FIELDS.some(field => isValidCell(field, cell));
 
-const hasSeveralKnownHeadings = ({cells}: Row): boolean =>
-  countKnownHeadings(cells) - cells.filter(isTypedValue).length >= 2;
-
-const hasNameHeading = ({cells}: Row): boolean =>
-  cells.some(cell =>
-    UNAMBIGUOUS_NAME_HEADINGS.includes(normalizeKeyword(cell)),
+const isDataRow = ({cells}: Row): boolean =>
+  cells.some(
+    cell => isTypedValue(cell) || UNREADABLE_DATE_PATTERN.test(cell.trim()),
   );
+
+const isKnownHeader = ({cells}: Row): boolean =>
+  cells.some(isNameHeading) ||
+  (cells.some(isUnambiguousHeading) && countKnownHeadings(cells) > 1);
+
+const isHeadingOf = (cell: string, values: string[]): boolean =>
+  isKnownHeading(cell)
+    ? !values.includes(cell)
+    : isFilled(cell) && isMajority(values, isTypedValue);
 
 /** Finds a header in any language: a row of words above years, numbers or enum values. */
 const inferHeader = (sampleRows: Row[]): Row | undefined => {
@@ -38,24 +51,21 @@ const inferHeader = (sampleRows: Row[]): Row | undefined => {
       width === 1 ||
       (cells.length >= width && cells.filter(isFilled).length > 1),
   );
-  if (index < 0 || sampleRows[index].cells.some(isTypedValue)) {
+  if (index < 0 || isDataRow(sampleRows[index])) {
     return undefined;
   }
   const [candidate, ...dataRows] = sampleRows.slice(index);
-  const isAboveTypedValues = (cell: string, columnIndex: number) =>
-    isFilled(cell) &&
-    isMajority(
+  const hasHeading = candidate.cells.some((cell, columnIndex) =>
+    isHeadingOf(
+      cell,
       dataRows.map(row => row.cells[columnIndex] ?? '').filter(isFilled),
-      isTypedValue,
-    );
-  return countKnownHeadings(candidate.cells) > 0 ||
-    candidate.cells.some(isAboveTypedValues)
-    ? candidate
-    : undefined;
+    ),
+  );
+  return hasHeading ? candidate : undefined;
 };
 
 /** Returns undefined when in doubt, so that no postcard is lost as a header. */
 export const findHeader = (sampleRows: Row[]): Row | undefined =>
-  sampleRows.find(hasSeveralKnownHeadings) ??
-  sampleRows.find(hasNameHeading) ??
-  inferHeader(sampleRows);
+  maxBy(sampleRows.filter(isKnownHeader), row =>
+    countKnownHeadings(row.cells),
+  ) ?? inferHeader(sampleRows);

@@ -1,13 +1,23 @@
 import type {PostcardInput} from '../schemas';
 import {normalizeKeyword} from './normalizeKeyword';
 
-/** Unlike `postcard` or `colour`, these words are not also values in a catalogue. */
-export const UNAMBIGUOUS_NAME_HEADINGS = ['name', 'title'];
+const NAME_HEADINGS = ['name', 'title'];
+
+/** Headings that also occur as values, in a column such as `Type` or `Process`. */
+const AMBIGUOUS_HEADINGS = [
+  'postcard',
+  'card',
+  'paper',
+  'colour',
+  'color',
+  'picture',
+  'star',
+];
 
 /** Normalized headings for each field, best match first. */
 export const FIELD_HEADINGS: Record<keyof PostcardInput, string[]> = {
   name: [
-    ...UNAMBIGUOUS_NAME_HEADINGS,
+    ...NAME_HEADINGS,
     'postcardname',
     'postcardtitle',
     'cardname',
@@ -40,5 +50,14 @@ export const FIELD_HEADINGS: Record<keyof PostcardInput, string[]> = {
 
 const KNOWN_HEADINGS = new Set(Object.values(FIELD_HEADINGS).flat());
 
+export const isKnownHeading = (cell: string): boolean =>
+  KNOWN_HEADINGS.has(normalizeKeyword(cell));
+
+export const isUnambiguousHeading = (cell: string): boolean =>
+  isKnownHeading(cell) && !AMBIGUOUS_HEADINGS.includes(normalizeKeyword(cell));
+
+export const isNameHeading = (cell: string): boolean =>
+  NAME_HEADINGS.includes(normalizeKeyword(cell));
+
 export const countKnownHeadings = (cells: string[]): number =>
-  cells.filter(cell => KNOWN_HEADINGS.has(normalizeKeyword(cell))).length;
+  cells.filter(isKnownHeading).length;

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import {normalizeCsv} from './normalizeCsv';
 
 export interface Row {
   /** As a spreadsheet shows it: empty rows count, line breaks in a cell do not. */
@@ -14,22 +15,6 @@ interface ParsedRows {
 
 export const isFilled = (cell: string): boolean => cell.trim() !== '';
 
-/**
- * papaparse takes one kind of line end per file, and splits a quoted cell that
- * follows a space. The content of quoted cells is left unchanged.
- */
-const normalizeSeparators = (text: string, delimiter: string): string => {
-  const quotedCellOrLineEnd = new RegExp(
-    `(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*") *|\\r\\n?`,
-    'gm',
-  );
-  return text.replace(
-    quotedCellOrLineEnd,
-    (_match, prefix: string, quotedCell?: string) =>
-      quotedCell ? prefix + quotedCell : '\n',
-  );
-};
-
 /** Returns the first maxRowCount rows that are not empty. */
 export const parseRows = (
   text: string,
@@ -38,7 +23,7 @@ export const parseRows = (
 ): ParsedRows => {
   const result: ParsedRows = {rows: []};
   let rowNumber = 0;
-  Papa.parse<string[]>(normalizeSeparators(text, delimiter), {
+  Papa.parse<string[]>(normalizeCsv(text, delimiter), {
     delimiter,
     newline: '\n',
     // Fast mode splits the whole text before the first step can abort.

@@ -10,8 +10,8 @@ const TIME_PATTERN = /(T|,? )\d\d?:\d\d[\d:.]* ?([ap]m|Z|[-+][\d:]+)?$/i;
 // Only known forms are read: any four digits would also match a range, a decade
 // or `before 1920`, none of which names one year.
 const YEAR_PATTERNS = [
-  // 1998, 1998.0
-  /^(\d{4})(?:[.,]0+)?$/,
+  // 1998, 1998.0, or with a thousands separator
+  /^(\d[,.\s]?\d{3})(?:[.,]0+)?$/,
   // 1998-06, 1998-06-02
   /^(\d{4})[-/.](?:0?[1-9]|1[0-2])(?:[-/.]\d\d?)?$/,
   // 06/1998, 2.6.1998
@@ -36,7 +36,7 @@ export const parseYear = (text: string): number | undefined => {
   for (const pattern of YEAR_PATTERNS) {
     const match = pattern.exec(date);
     if (match) {
-      return Number(match[1]);
+      return Number(match[1].replace(/\D/, ''));
     }
   }
   return undefined;

@@ -5,8 +5,8 @@ import {POSTCARD_CSV_HEADINGS} from '../csv/exports';
 import {unescapeFormula} from '../csv/formulaEscape';
 import {buildColumns, type Column} from './buildColumns';
 import {detectDelimiter} from './detectDelimiter';
-import {findHeader, getModalWidth, LAYOUT_SAMPLE_SIZE} from './findHeader';
-import {parseRows, type Row} from './parseRows';
+import {findHeader, LAYOUT_SAMPLE_SIZE} from './findHeader';
+import {isFilled, parseRows, type Row} from './parseRows';
 
 export type {Column, Row};
 
@@ -41,19 +41,13 @@ const assertCsvText = (text: string): void => {
   }
 };
 
-const assertWithinLimit = (
-  count: number,
-  limit: number,
-  unit: string,
-): void => {
-  if (count > limit) {
-    throw new InputError(
-      `This file has more than ${formatInteger(limit)} ${unit}. Save a copy with fewer ${unit} and choose that.`,
-    );
-  }
-};
+const createLimitError = (limit: number, unit: string): InputError =>
+  new InputError(
+    `This file has more than ${formatInteger(limit)} ${unit}. ` +
+      `Save a copy with fewer ${unit} and choose that.`,
+  );
 
-const parseCsv = (text: string): {rows: Row[]; delimiter: string} => {
+const parseCsv = (text: string): Row[] => {
   const body = text.replace(PREAMBLE_PATTERN, '');
   const delimiter = PREAMBLE_PATTERN.exec(text)?.[1] ?? detectDelimiter(body);
   const {rows, unclosedQuoteRowNumber} = parseRows(
@@ -64,28 +58,25 @@ const parseCsv = (text: string): {rows: Row[]; delimiter: string} => {
   );
   if (unclosedQuoteRowNumber !== undefined) {
     throw new InputError(
-      `Row ${unclosedQuoteRowNumber} has a cell that starts with a quotation mark (") but does not end with one. Correct it and choose the file again.`,
+      `Row ${unclosedQuoteRowNumber} has a quotation mark (") that is not closed or is out of place. Correct it and choose the file again.`,
     );
   }
-  return {rows, delimiter};
+  if (rows.some(row => row.cells.slice(MAX_IMPORT_COLUMNS).some(isFilled))) {
+    throw createLimitError(MAX_IMPORT_COLUMNS, 'columns');
+  }
+  return rows;
 };
 
-const normalizeCell = (cell: string): string =>
-  cell.includes('\r') ? cell.trim().replace(/\r\n?/g, '\n') : cell.trim();
+const normalizeWhitespace = (cell: string): string =>
+  cell.trim().replace(/\r\n?/g, '\n');
 
-/** The cell at verbatimIndex keeps its surrounding spaces and its line ends. */
-const normalizeCells = (cells: string[], verbatimIndex?: number): string[] =>
-  dropRightWhile(
-    cells.map((cell, index) =>
-      unescapeFormula(index === verbatimIndex ? cell : normalizeCell(cell)),
-    ),
-    cell => cell === '',
-  );
+const decodeCells = (cells: string[]): string[] =>
+  dropRightWhile(cells, cell => cell === '').map(unescapeFormula);
 
 /** Throws InputError when text is not a CSV file with at least one data row. */
 export const readSpreadsheet = (text: string): Spreadsheet => {
   assertCsvText(text);
-  const {rows: allRows, delimiter} = parseCsv(text);
+  const allRows = parseCsv(text);
   const sampleRows = allRows.slice(0, LAYOUT_SAMPLE_SIZE);
   const header = findHeader(sampleRows);
   const dataRows = header
@@ -96,30 +87,23 @@ export const readSpreadsheet = (text: string): Spreadsheet => {
       'This file has no rows to import. Choose a file with one postcard in each row.',
     );
   }
-  assertWithinLimit(dataRows.length, MAX_IMPORT_ROWS, 'rows');
+  if (dataRows.length > MAX_IMPORT_ROWS) {
+    throw createLimitError(MAX_IMPORT_ROWS, 'rows');
+  }
 
-  // A plain list of names does not quote the commas in them.
-  const isSingleColumn =
-    (header?.cells.length ?? getModalWidth(sampleRows)) === 1;
   // In Deckle's own export, the white space in a note is the collector's.
-  const verbatimIndex = isEqual(header?.cells, POSTCARD_CSV_HEADINGS)
-    ? POSTCARD_CSV_HEADINGS.indexOf('note')
-    : undefined;
+  const isOwnExport = isEqual(header?.cells, POSTCARD_CSV_HEADINGS);
   const rows = dataRows.map(({rowNumber, cells}) => ({
     rowNumber,
-    cells: normalizeCells(
-      isSingleColumn ? [cells.join(delimiter)] : cells,
-      verbatimIndex,
-    ),
+    cells: decodeCells(isOwnExport ? cells : cells.map(normalizeWhitespace)),
   }));
 
-  const headings = normalizeCells(header?.cells ?? []);
+  const headings = decodeCells(header?.cells.map(normalizeWhitespace) ?? []);
   const usedWidth = rows.reduce(
     (width, row) => Math.max(width, row.cells.length),
     headings.length,
   );
   const columnCount = Math.min(usedWidth, header?.cells.length ?? usedWidth);
-  assertWithinLimit(columnCount, MAX_IMPORT_COLUMNS, 'columns');
 
   return {
     columns: buildColumns(
