@@ -1,0 +1,42 @@
+import {Canvas} from '@shopify/react-native-skia';
+import React, {useState} from 'react';
+import {
+  View,
+  type LayoutChangeEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import type {Size} from './geometry';
+
+interface ChartCanvasProps {
+  style: StyleProp<ViewStyle>;
+  children: (size: Size) => React.ReactNode;
+}
+
+/** Hidden from screen readers: each chart also shows its figures as text. */
+const ChartCanvas: React.FC<ChartCanvasProps> = ({style, children}) => {
+  const [size, setSize] = useState<Size | null>(null);
+
+  const handleLayout = ({nativeEvent}: LayoutChangeEvent) => {
+    const {width, height} = nativeEvent.layout;
+    setSize(width > 0 ? {width, height} : null);
+  };
+
+  return (
+    <View
+      aria-hidden
+      pointerEvents="none"
+      style={style}
+      onLayout={handleLayout}>
+      {size && <Canvas style={CANVAS_STYLE}>{children(size)}</Canvas>}
+    </View>
+  );
+};
+
+const CANVAS_STYLE = {
+  height: '100%',
+  position: 'absolute',
+  width: '100%',
+} as const;
+
+export default ChartCanvas;

@@ -1,0 +1,50 @@
+import {Picker} from '@react-native-picker/picker';
+import {useTheme} from '@rneui/themed';
+import React from 'react';
+import {StyleSheet} from 'react-native';
+import {TYPOGRAPHY} from '../../theme/typography';
+import ActionButton from '../ActionButton';
+import Sheet from '../layout/Sheet';
+import {useSheet} from '../layout/useSheet';
+import type {ChoiceProps} from '../options';
+import FieldButton from './FieldButton';
+
+const WheelSelect: React.FC<ChoiceProps<string>> = ({
+  label,
+  options,
+  value,
+  onChange,
+}) => {
+  const {colors} = useTheme().theme;
+  const sheet = useSheet();
+  const selectedOption = options.find(option => option.value === value);
+  return (
+    <>
+      <FieldButton
+        label={label}
+        text={selectedOption?.label ?? ''}
+        onPress={sheet.open}
+      />
+      {sheet.isOpen && (
+        <Sheet title={label} onClose={sheet.close}>
+          <Picker
+            accessibilityLabel={label}
+            selectedValue={value}
+            itemStyle={[styles.item, {color: colors.text}]}
+            onValueChange={selectedValue => onChange(selectedValue)}>
+            {options.map(option => (
+              <Picker.Item key={option.value} color={colors.text} {...option} />
+            ))}
+          </Picker>
+          <ActionButton title="Done" onPress={sheet.close} />
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  item: {...TYPOGRAPHY.input, fontSize: 20},
+});
+
+export default WheelSelect;
