@@ -3,7 +3,7 @@ import type {Entry, RecordSet} from './schemas';
 
 /** Finds an entry on the month and day of date in an earlier year, preferring one with a note. */
 export const findOnThisDayEntry = (
-  {occasions, backNotes}: RecordSet,
+  {occasions, backNotes}: Omit<RecordSet, 'postcards'>,
   date: string,
 ): Entry | undefined => {
   const monthAndDay = date.slice(5);

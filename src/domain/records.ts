@@ -3,7 +3,13 @@ import {memoizeByIdentity} from '../utils/memoizeByIdentity';
 import {COLOUR_PRESETS} from './colours';
 import {getCurrentTimestamp} from './dates';
 import {ILLUSTRATIONS, type Illustration} from './enums';
-import type {Postcard, PostcardInput, RecordSet} from './schemas';
+import type {
+  Entry,
+  Occasion,
+  Postcard,
+  PostcardInput,
+  RecordSet,
+} from './schemas';
 
 export const EMPTY_RECORD_SET: RecordSet = {
   postcards: [],
@@ -44,6 +50,8 @@ export const buildRecord = <Input>(
     updatedAt: now,
   };
 };
+
+export const isOccasion = (entry: Entry): entry is Occasion => 'mood' in entry;
 
 export const getIllustration = ({
   illustration,

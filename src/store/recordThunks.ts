@@ -8,7 +8,12 @@ import type {
 } from '../domain/schemas';
 import type {BulkChanges} from '../domain/undo';
 import type {AppThunk} from './createAppStore';
-import {postcardsAdded, postcardsUpdated, recordsDeleted} from './drawerSlice';
+import {
+  backNoteSaved,
+  postcardsAdded,
+  postcardsUpdated,
+  recordsDeleted,
+} from './drawerSlice';
 import {noticeShown} from './noticeSlice';
 
 export const addPostcard =
@@ -25,6 +30,9 @@ export const editPostcard = (id: string, changes: Partial<PostcardInput>) =>
     ids: [id],
     changes: {...changes, updatedAt: getCurrentTimestamp()},
   });
+
+export const setBackNoteFavourite = (backNote: BackNote, favourite: boolean) =>
+  backNoteSaved(buildRecord({...backNote, favourite}, backNote));
 
 export const applyBulkChanges =
   (ids: ReadonlySet<string>, changes: BulkChanges, message: string): AppThunk =>

@@ -1,10 +1,13 @@
-import {deburr} from 'es-toolkit';
+import {deburr, memoize} from 'es-toolkit';
 import {formatInteger} from './numbers';
 
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
-const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
-// Latin letters that NFKD leaves intact, such as ł, ø and ß.
-const NON_DECOMPOSING_LETTER_PATTERN = /[\u00df-\u017f]/g;
+// Latin letters that NFKD leaves intact (ł, ø, ß), combining marks and curly apostrophes.
+const FOLDABLE_PATTERN = /[\u00df-\u017f\u0300-\u036f‘’]/g;
+
+const foldCharacter = memoize((character: string) =>
+  '‘’'.includes(character) ? "'" : deburr(character),
+);
 
 /** Removes differences of case, accent, character width and apostrophe style. */
 export const foldText = (text: string): string =>
@@ -12,9 +15,7 @@ export const foldText = (text: string): string =>
     ? text
         .normalize('NFKD')
         .toLowerCase()
-        .replace(COMBINING_MARK_PATTERN, '')
-        .replace(NON_DECOMPOSING_LETTER_PATTERN, deburr)
-        .replace(/[‘’]/g, "'")
+        .replace(FOLDABLE_PATTERN, foldCharacter)
     : text.toLowerCase();
 
 export const compareStrings = (left: string, right: string): number => {

@@ -1,0 +1,7 @@
+import {createContext} from 'react';
+import type {AppServices} from '../services/types';
+import {useRequiredContext} from './useRequiredContext';
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export const useServices = () => useRequiredContext(ServicesContext);

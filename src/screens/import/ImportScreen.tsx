@@ -1,0 +1,47 @@
+import React, {useState} from 'react';
+import ActionButton from '../../components/ActionButton';
+import {useWaitForTask} from '../../context/BusyContext';
+import {useServices} from '../../context/ServicesContext';
+import {useDialogs} from '../../hooks/useDialogs';
+import {
+  pickSpreadsheet,
+  type SpreadsheetFile,
+} from '../../services/pickSpreadsheet';
+import EmptyScreen from '../shared/EmptyScreen';
+import ImportReview from './ImportReview';
+
+const ImportScreen: React.FC = () => {
+  const services = useServices();
+  const waitForTask = useWaitForTask();
+  const {showFileError} = useDialogs();
+  const [file, setFile] = useState<SpreadsheetFile | null>(null);
+
+  const handlePick = async () => {
+    try {
+      setFile(
+        await waitForTask('Opening the file…', pickSpreadsheet(services)),
+      );
+    } catch (error) {
+      await showFileError('Could not import', error);
+    }
+  };
+
+  if (file) {
+    return <ImportReview file={file} onRemoveFile={() => setFile(null)} />;
+  }
+  return (
+    <EmptyScreen
+      screenTitle="Import"
+      icon="table"
+      title="Bring your catalogue in"
+      message="Save your spreadsheet as “CSV UTF-8”, one postcard to a row. Only a name is needed, and you see the cards before anything is added.">
+      <ActionButton
+        icon="file-outline"
+        title="Choose a file"
+        onPress={handlePick}
+      />
+    </EmptyScreen>
+  );
+};
+
+export default ImportScreen;

@@ -1,0 +1,68 @@
+import React, {useCallback} from 'react';
+import {StyleSheet} from 'react-native';
+import VirtualList from '../../../components/lists/VirtualList';
+import type {PostcardFilter} from '../../../domain/postcardQueries';
+import type {Postcard} from '../../../domain/schemas';
+import {useAppDispatch, useAppSelector} from '../../../hooks/store';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {editPostcard} from '../../../store/recordThunks';
+import {selectDrawerLayout, selectDrawerSort} from '../../../store/selectors';
+import {CARD_GAP} from '../../../theme/metrics';
+import PostcardListItem from './PostcardListItem';
+
+interface PostcardListProps {
+  postcards: Postcard[];
+  filter: PostcardFilter;
+  selectedIds: ReadonlySet<string> | null;
+  onToggleSelection: (id: string) => void;
+}
+
+const PostcardList: React.FC<PostcardListProps> = ({
+  postcards,
+  filter,
+  selectedIds,
+  onToggleSelection,
+}) => {
+  const dispatch = useAppDispatch();
+  const navigation = useRootNavigation();
+  const layout = useAppSelector(selectDrawerLayout);
+  const sort = useAppSelector(selectDrawerSort);
+  const isGrid = layout === 'grid';
+
+  const handleOpen = useCallback(
+    (postcardId: string) => navigation.navigate('PostcardDetail', {postcardId}),
+    [navigation],
+  );
+  const handleFavouriteChange = useCallback(
+    (id: string, favourite: boolean) => dispatch(editPostcard(id, {favourite})),
+    [dispatch],
+  );
+
+  return (
+    <VirtualList
+      key={layout}
+      data={postcards}
+      numColumns={isGrid ? 2 : 1}
+      style={isGrid ? styles.grid : undefined}
+      scrollResetKey={JSON.stringify([filter, sort])}
+      keyExtractor={postcard => postcard.id}
+      renderItem={({item}) => (
+        <PostcardListItem
+          postcard={item}
+          isTile={isGrid}
+          isSelected={selectedIds?.has(item.id)}
+          onOpen={handleOpen}
+          onToggleSelection={onToggleSelection}
+          onFavouriteChange={handleFavouriteChange}
+        />
+      )}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  // Cancels the outer margins of the tiles.
+  grid: {marginHorizontal: -CARD_GAP / 2},
+});
+
+export default React.memo(PostcardList);

@@ -1,0 +1,36 @@
+import {useIsFocused} from '@react-navigation/native';
+import React from 'react';
+import Screen, {type ScreenProps} from '../../components/layout/Screen';
+import {useAppSelector} from '../../hooks/store';
+import {selectStatus} from '../../store/selectors';
+import NoticeSnackbar from './NoticeSnackbar';
+import SaveFailureBanner from './SaveFailureBanner';
+
+/** A screen of the stack, with the failed-save banner and the snackbar. */
+const AppScreen: React.FC<ScreenProps> = ({
+  header,
+  overlay,
+  ...screenProps
+}) => {
+  const isFocused = useIsFocused();
+  const {hasSaveFailed} = useAppSelector(selectStatus);
+  return (
+    <Screen
+      header={
+        <>
+          {header}
+          {isFocused && hasSaveFailed && <SaveFailureBanner />}
+        </>
+      }
+      overlay={
+        <>
+          {isFocused && <NoticeSnackbar />}
+          {overlay}
+        </>
+      }
+      {...screenProps}
+    />
+  );
+};
+
+export default AppScreen;
