@@ -3,7 +3,10 @@ import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import React from 'react';
 import {createRoot} from 'react-dom/client';
 import {createPreviewServices} from './createPreviewServices';
+import {ignoreNativeDriverWarning} from './ignoreNativeDriverWarning';
 import './preview.css';
+
+ignoreNativeDriverWarning();
 
 const [services] = await Promise.all([
   createPreviewServices(new URLSearchParams(window.location.search)),

@@ -15,6 +15,8 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
   scrollResetKey?: unknown;
 }
 
+// FlashList mutates its layout during render, so data must not come from a
+// transition or useDeferredValue: an interrupted render leaves stale indexes.
 const VirtualList = <Item,>({
   scrollResetKey,
   ...listProps

@@ -1,4 +1,4 @@
-import React, {useDeferredValue, useMemo, useState} from 'react';
+import React, {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Icon from '../../components/Icon';
 import Sheet from '../../components/layout/Sheet';
@@ -27,10 +27,9 @@ const PostcardPickerSheet: React.FC<PostcardPickerSheetProps> = ({
 }) => {
   const postcards = useAppSelector(selectSortedPostcards);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const matches = useMemo(
-    () => filterPostcards(postcards, {query: deferredQuery}),
-    [postcards, deferredQuery],
+    () => filterPostcards(postcards, {query}),
+    [postcards, query],
   );
 
   const handleSelect = (postcard: Postcard) => {
@@ -52,7 +51,7 @@ const PostcardPickerSheet: React.FC<PostcardPickerSheetProps> = ({
       ) : (
         <VirtualList
           data={matches}
-          scrollResetKey={deferredQuery}
+          scrollResetKey={query}
           keyExtractor={postcard => postcard.id}
           renderItem={({item}) => (
             <Touchable

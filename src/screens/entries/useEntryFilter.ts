@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {EntryFilter} from '../../domain/entryQueries';
 import type {PostcardIndex} from '../../domain/records';
 import {useAppSelector} from '../../hooks/store';
@@ -15,10 +15,9 @@ export const useEntryFilter = <Item, Filter extends EntryFilter>(
 ) => {
   const postcardIndex = useAppSelector(selectPostcardIndex);
   const [filter, setFilter] = useState<Partial<Filter>>(initialFilter ?? {});
-  const deferredFilter = useDeferredValue(filter);
   const results = useMemo(
-    () => applyFilter(entries, postcardIndex, deferredFilter),
-    [applyFilter, entries, postcardIndex, deferredFilter],
+    () => applyFilter(entries, postcardIndex, filter),
+    [applyFilter, entries, postcardIndex, filter],
   );
 
   return {

@@ -1,4 +1,4 @@
-import React, {useDeferredValue, useMemo, useState} from 'react';
+import React, {useMemo, useState} from 'react';
 import IconButton from '../../components/IconButton';
 import AddButton from '../../components/layout/AddButton';
 import ScreenHeader from '../../components/layout/ScreenHeader';
@@ -24,10 +24,9 @@ const PostcardListScreen: React.FC<RootScreenProps<'PostcardList'>> = ({
 }) => {
   const postcards = useAppSelector(selectSortedPostcards);
   const [filter, setFilter] = useState<PostcardFilter>({});
-  const deferredFilter = useDeferredValue(filter);
   const results = useMemo(
-    () => filterPostcards(postcards, deferredFilter),
-    [postcards, deferredFilter],
+    () => filterPostcards(postcards, filter),
+    [postcards, filter],
   );
   const {selectedIds, setSelectedIds, toggleId, endSelection} = useSelection();
 
@@ -80,7 +79,7 @@ const PostcardListScreen: React.FC<RootScreenProps<'PostcardList'>> = ({
       ) : (
         <PostcardList
           postcards={results}
-          filter={deferredFilter}
+          filter={filter}
           selectedIds={selectedIds}
           onToggleSelection={toggleId}
         />

@@ -1,6 +1,7 @@
 // Renders the SVG layers in src/assets/icon to the PNGs of both native projects.
 const {readFileSync} = require('node:fs');
 const {chromium} = require('@playwright/test');
+const {findChromium} = require('./findChromium');
 
 const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';
 const ANDROID_SCALE_BY_DENSITY = {
@@ -62,7 +63,7 @@ const renderAllIcons = async () => {
   );
 
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH,
+    executablePath: findChromium(),
   });
   const page = await browser.newPage();
   for (const icon of [IOS_ICON, ...androidIcons]) {

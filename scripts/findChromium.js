@@ -1,0 +1,19 @@
+const which = require('which');
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const findChromium = () => {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map(name => which.sync(name, {nothrow: true})).find(
+      Boolean,
+    );
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is not on PATH. Install it or set CHROMIUM_PATH.',
+    );
+  }
+  return executablePath;
+};
+
+module.exports = {findChromium};
