@@ -2,11 +2,12 @@ import {act, render, screen} from '@testing-library/react-native';
 import React from 'react';
 import App from '../../App';
 import {createFakeServices} from '../../dev/createFakeServices';
-import {DRAWER_PATH} from '../../dev/InMemoryFileSystem';
+import {DRAWER_PATH, type FileOperation} from '../../dev/InMemoryFileSystem';
 import type {Drawer, DrawerFile} from '../../src/domain/schemas';
 import {buildDrawerJson} from './builders';
+import {trackSystemListeners} from './systemEvents';
 
-type FakeServices = ReturnType<typeof createFakeServices>;
+export type FakeServices = ReturnType<typeof createFakeServices>;
 
 interface RenderOptions {
   /** Without a drawer, the file system is left as it is. */
@@ -25,6 +26,7 @@ export const renderApp = async ({
   now = '2027-10-16T18:40:00-07:00',
 }: RenderOptions = {}) => {
   jest.useFakeTimers({now: new Date(now)});
+  trackSystemListeners();
   if (drawer) {
     services.fileSystem.setText(DRAWER_PATH, buildDrawerJson(drawer));
   }
@@ -43,3 +45,18 @@ export const readSavedDrawer = ({fileSystem}: FakeServices): DrawerFile =>
 
 export const readSharedFile = ({fileSystem, shareSheet}: FakeServices) =>
   fileSystem.getText(shareSheet.sharedFiles.at(-1)!.path);
+
+export const failFileOperation = (
+  {fileSystem}: FakeServices,
+  failingOperation: FileOperation,
+) => {
+  fileSystem.beforeOperation = operation => {
+    if (operation === failingOperation) {
+      throw new Error(`EIO: ${operation} failed`);
+    }
+  };
+};
+
+export const clearFileFailure = ({fileSystem}: FakeServices) => {
+  fileSystem.beforeOperation = undefined;
+};

@@ -12,6 +12,7 @@ const recordConsoleMessage = (...values: unknown[]) => {
 };
 
 beforeEach(() => {
+  jest.clearAllMocks();
   consoleMessages = [];
   jest.spyOn(console, 'warn').mockImplementation(recordConsoleMessage);
   jest.spyOn(console, 'error').mockImplementation(recordConsoleMessage);

@@ -1,0 +1,31 @@
+import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo, TextInput} from 'react-native';
+
+export const getHeading = (name: string) => screen.getByRole('heading', {name});
+
+export const queryButton = (name: string | RegExp) =>
+  screen.queryByRole('button', {name});
+
+// FlashList recycles its cells, so their order in the tree is not the display order.
+const getRowIndex = (element): number =>
+  element ? (element.props.index ?? getRowIndex(element.parent)) : 0;
+
+export const listButtonLabels = (name: RegExp): string[] =>
+  screen
+    .queryAllByRole('button', {name})
+    .sort((left, right) => getRowIndex(left) - getRowIndex(right))
+    .map(button => button.props.accessibilityLabel);
+
+/** The catalogue labels of the Drawer's rows, in display order. */
+export const listCatalogueLabels = () =>
+  listButtonLabels(/^PC-/).map(label => label.split(',')[0]);
+
+export const getLastFocusedLabel = (): string | undefined =>
+  jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1)?.props[
+    'aria-label'
+  ];
+
+export const listAnnouncements = () =>
+  jest
+    .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+    .mock.calls.map(([message]) => message);
