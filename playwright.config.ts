@@ -16,11 +16,7 @@ export default defineConfig({
     viewport: {width: 390, height: 844},
     locale: 'en-GB',
     timezoneId: 'America/Los_Angeles',
-    launchOptions: {
-      executablePath: findChromium(),
-      // Skia needs WebGL, also on a machine with no GPU.
-      args: ['--use-angle=swiftshader', '--ignore-gpu-blocklist'],
-    },
+    launchOptions: {executablePath: findChromium()},
   },
   webServer: {
     // --bypass-lock lets this run beside an open preview.

@@ -1,6 +1,9 @@
 import {test as base, expect} from '@playwright/test';
 import {AppDriver} from './AppDriver';
 
+// Chromium's software WebGL driver reports its own slowness on a machine with no GPU.
+const DRIVER_MESSAGE = 'GPU stall due to ReadPixels';
+
 interface Fixtures {
   app: AppDriver;
   /** Console output that a test provokes on purpose. */
@@ -15,7 +18,10 @@ export const test = base.extend<Fixtures>({
     const problems: string[] = [];
     page.on('pageerror', error => problems.push(error.message));
     page.on('console', message => {
-      if (['warning', 'error'].includes(message.type())) {
+      if (
+        ['warning', 'error'].includes(message.type()) &&
+        !message.text().includes(DRIVER_MESSAGE)
+      ) {
         problems.push(message.text());
       }
     });

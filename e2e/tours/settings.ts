@@ -34,6 +34,7 @@ export const SETTINGS_TOURS: Tour[] = [
       );
       await inspectState('settings-restore-error');
       await app.pressButtons('OK');
+      await app.getControl('button', 'OK').waitFor({state: 'hidden'});
       await app.scrollToText('Start over');
       await inspectState('settings-bottom');
       await app.pressButtons('Reset to demo');

@@ -15,6 +15,7 @@ export interface DialogButton {
 export interface DialogContent {
   title: string;
   message: string;
+  details?: React.ReactNode;
   buttons: DialogButton[];
 }
 
@@ -29,6 +30,7 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
   isVisible,
   title,
   message,
+  details,
   buttons,
   onClose,
 }) => {
@@ -57,6 +59,7 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
           {title}
         </AppText>
         <AppText color="textSecondary">{message}</AppText>
+        {details}
       </ScrollView>
       <View style={styles.buttons}>
         {buttons.map(button => (
@@ -76,6 +79,8 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
 const useStyles = makeStyles(({colors}) => ({
   dialog: {
     ...getCardStyle(colors),
+    // The library's backdrop is too faint to set the dialog apart in the dark theme.
+    borderColor: colors.outline,
     boxShadow: SHADOWS.raised,
     margin: 0,
     minWidth: 0,

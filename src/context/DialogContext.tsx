@@ -1,6 +1,6 @@
 import {delay} from 'es-toolkit';
 import React, {createContext, useCallback, useState} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import ConfirmationDialog, {
   type DialogButton,
   type DialogContent,
@@ -44,7 +44,13 @@ export const DialogProvider: React.FC<React.PropsWithChildren> = ({
   return (
     <DialogContext value={showDialog}>
       {children}
-      {dialogProps && <ConfirmationDialog {...dialogProps} />}
+      {dialogProps && (
+        <>
+          {/* Blocks touches between the dialog's closing and its result. */}
+          <View collapsable={false} style={StyleSheet.absoluteFill} />
+          <ConfirmationDialog {...dialogProps} />
+        </>
+      )}
     </DialogContext>
   );
 };

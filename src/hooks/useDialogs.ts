@@ -1,9 +1,8 @@
+import type {DialogContent} from '../components/ConfirmationDialog';
 import {useShowDialog} from '../context/DialogContext';
 import {InputError} from '../utils/InputError';
 
-interface Confirmation {
-  title: string;
-  message: string;
+interface Confirmation extends Omit<DialogContent, 'buttons'> {
   confirmLabel: string;
   cancelLabel?: string;
 }
@@ -12,14 +11,13 @@ export const useDialogs = () => {
   const showDialog = useShowDialog();
 
   const confirmAction = async ({
-    title,
-    message,
     confirmLabel,
     cancelLabel = 'Cancel',
+    ...content
   }: Confirmation) => {
     const confirmButton = {label: confirmLabel, isDestructive: true};
     const buttons = [{label: cancelLabel}, confirmButton];
-    return (await showDialog({title, message, buttons})) === confirmButton;
+    return (await showDialog({...content, buttons})) === confirmButton;
   };
 
   const showMessage = async (title: string, message: string) => {

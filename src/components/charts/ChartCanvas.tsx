@@ -28,15 +28,13 @@ const ChartCanvas: React.FC<ChartCanvasProps> = ({style, children}) => {
       pointerEvents="none"
       style={style}
       onLayout={handleLayout}>
-      {size && <Canvas style={CANVAS_STYLE}>{children(size)}</Canvas>}
+      {size && (
+        <Canvas colorSpace="srgb" style={size}>
+          {children(size)}
+        </Canvas>
+      )}
     </View>
   );
 };
-
-const CANVAS_STYLE = {
-  height: '100%',
-  position: 'absolute',
-  width: '100%',
-} as const;
 
 export default ChartCanvas;

@@ -1,10 +1,13 @@
 import {makeStyles, useTheme} from '@rneui/themed';
-import React from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import React, {useEffect, useState} from 'react';
+import {ActivityIndicator, Animated, StyleSheet, View} from 'react-native';
 import {SHADOWS} from '../../theme/metrics';
 import {getCardStyle} from '../../theme/surfaces';
 import AppText from '../AppText';
 import {useAnnouncement} from '../useAnnouncement';
+
+// A task that ends within the delay shows no flash.
+const FADE_IN = {toValue: 1, delay: 150, duration: 150, useNativeDriver: true};
 
 interface BusyOverlayProps {
   label: string;
@@ -14,21 +17,34 @@ interface BusyOverlayProps {
 const BusyOverlay: React.FC<BusyOverlayProps> = ({label}) => {
   const styles = useStyles();
   const {colors} = useTheme().theme;
+  const [opacity] = useState(() => new Animated.Value(0));
   useAnnouncement(label);
+
+  useEffect(() => {
+    const animation = Animated.timing(opacity, FADE_IN);
+    animation.start();
+    return () => animation.stop();
+  }, [opacity]);
+
   return (
-    <View
-      style={[StyleSheet.absoluteFill, styles.backdrop]}
+    <Animated.View
+      style={[StyleSheet.absoluteFill, styles.backdrop, {opacity}]}
       onStartShouldSetResponder={() => true}>
       <View style={styles.panel}>
         <ActivityIndicator aria-label={label} color={colors.link} />
         <AppText style={styles.label}>{label}</AppText>
       </View>
-    </View>
+    </Animated.View>
   );
 };
 
 const useStyles = makeStyles(({colors}) => ({
-  backdrop: {alignItems: 'center', justifyContent: 'center', padding: 24},
+  backdrop: {
+    alignItems: 'center',
+    backgroundColor: colors.scrim,
+    justifyContent: 'center',
+    padding: 24,
+  },
   panel: {
     ...getCardStyle(colors),
     alignItems: 'center',

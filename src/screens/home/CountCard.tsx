@@ -34,7 +34,7 @@ const CountCard: React.FC<CountCardProps> = ({
 );
 
 const styles = StyleSheet.create({
-  card: {paddingVertical: 12},
+  card: {flexGrow: 1, minWidth: '46%', paddingVertical: 12},
   row: {
     alignItems: 'center',
     flexDirection: 'row',

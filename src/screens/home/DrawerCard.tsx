@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
-  title: {flexGrow: 1, flexShrink: 1},
+  title: {flexBasis: '38%', flexGrow: 1},
   count: {
     alignItems: 'baseline',
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import React from 'react';
-import Columns from '../../components/layout/Columns';
+import {StyleSheet, View} from 'react-native';
 import ScrollContent from '../../components/layout/ScrollContent';
 import {getYear} from '../../domain/dates';
 import {isExportOverdue} from '../../domain/exportAge';
@@ -7,6 +7,7 @@ import {useAppSelector} from '../../hooks/store';
 import {useCurrentDate} from '../../hooks/useCurrentDate';
 import type {RootScreenProps} from '../../navigation/types';
 import {selectDrawer, selectStatus} from '../../store/selectors';
+import {CARD_GAP} from '../../theme/metrics';
 import AppScreen from '../shared/AppScreen';
 import CountCard from './CountCard';
 import DemoBanner from './DemoBanner';
@@ -36,7 +37,7 @@ const HomeScreen: React.FC<RootScreenProps<'Home'>> = ({navigation}) => {
           postcards={postcards}
           onPress={() => navigation.navigate('PostcardList')}
         />
-        <Columns>
+        <View style={styles.counts}>
           <CountCard
             title="Occasions"
             count={occasions.length}
@@ -51,7 +52,7 @@ const HomeScreen: React.FC<RootScreenProps<'Home'>> = ({navigation}) => {
             iconColor="blue"
             onPress={() => navigation.navigate('BackNoteList')}
           />
-        </Columns>
+        </View>
         <YearbookCard
           occasions={occasions}
           year={getYear(date)}
@@ -69,5 +70,9 @@ const HomeScreen: React.FC<RootScreenProps<'Home'>> = ({navigation}) => {
     </AppScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  counts: {flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP},
+});
 
 export default HomeScreen;

@@ -33,7 +33,7 @@ const ImportScreen: React.FC = () => {
     <EmptyScreen
       screenTitle="Import"
       icon="table"
-      title="Bring your catalogue in"
+      title="Bring your cards in"
       message="Save your spreadsheet as “CSV UTF-8”, one postcard to a row. Only a name is needed, and you see the cards before anything is added.">
       <ActionButton
         icon="file-outline"

@@ -35,7 +35,7 @@ const PostcardFacts: React.FC<PostcardFactsProps> = ({postcard}) => {
   return (
     <Card
       containerStyle={styles.card}
-      wrapperStyle={hasColumns && styles.columns}>
+      wrapperStyle={[hasColumns && styles.columns]}>
       {note !== '' && (
         <AppText
           selectable

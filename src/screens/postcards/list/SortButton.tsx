@@ -31,9 +31,9 @@ const SORT_LABELS: Record<SortKey, Record<'title' | SortDirection, string>> = {
     descending: 'latest first',
   },
   updatedAt: {
-    title: 'Last edited',
-    ascending: 'longest ago first',
-    descending: 'most recent first',
+    title: 'Recently edited',
+    ascending: 'oldest first',
+    descending: 'newest first',
   },
 };
 

@@ -1,9 +1,10 @@
+import React from 'react';
+import RestoreComparison from '../components/records/RestoreComparison';
 import {useWaitForTask} from '../context/BusyContext';
 import {useServices} from '../context/ServicesContext';
 import {formatTimestamp} from '../domain/dates';
 import {extractDrawer} from '../domain/drawer';
 import {NewerVersionError} from '../domain/drawerFileErrors';
-import {formatRecordCounts} from '../domain/labels';
 import type {DrawerFile} from '../domain/schemas';
 import {pickBackup} from '../services/pickBackup';
 import {noticeShown} from '../store/noticeSlice';
@@ -30,15 +31,15 @@ export const useRestore = () => {
 
   const confirmRestore = (backup: DrawerFile) => {
     const {drawer, status} = store.getState();
-    const currentCounts =
-      status.loadStatus === 'ready'
-        ? formatRecordCounts(drawer)
-        : 'A drawer that could not be opened';
     return confirmAction({
       title: 'Replace your drawer?',
-      message:
-        `Backup of ${formatTimestamp(backup.exportedAt)}:\n${formatRecordCounts(backup)}.\n\n` +
-        `On this phone now:\n${currentCounts}.`,
+      message: `The backup of ${formatTimestamp(backup.exportedAt)} takes the place of everything in it now.`,
+      details: (
+        <RestoreComparison
+          current={status.loadStatus === 'ready' ? drawer : null}
+          backup={backup}
+        />
+      ),
       confirmLabel: 'Replace',
     });
   };
