@@ -13,18 +13,23 @@ import {ServicesContext} from './src/context/ServicesContext';
 import Root from './src/navigation';
 import RenderErrorScreen from './src/screens/recovery/RenderErrorScreen';
 import type {AppServices} from './src/services/types';
-import {createAppStore} from './src/store/createAppStore';
+import {createAppStore, type AppStore} from './src/store/createAppStore';
+import {selectStatus} from './src/store/selectors';
 import {loadDrawer} from './src/store/storageThunks';
 
 interface AppProps {
   services: AppServices;
+  /** A store that outlives this component. Without it, each mount is a new launch. */
+  store?: AppStore;
 }
 
-const App: React.FC<AppProps> = ({services}) => {
-  const [store] = useState(() => createAppStore(services));
+const App: React.FC<AppProps> = ({services, store: retainedStore}) => {
+  const [store] = useState(() => retainedStore ?? createAppStore(services));
 
   useEffect(() => {
-    store.dispatch(loadDrawer());
+    if (selectStatus(store.getState()).loadStatus === 'loading') {
+      store.dispatch(loadDrawer());
+    }
   }, [store]);
 
   return (

@@ -3,6 +3,12 @@ import {findChromium} from './scripts/findChromium';
 
 const PORT = 5183;
 
+export const PREVIEW_SERVER = {
+  // --bypass-lock lets this run beside an open preview.
+  command: `npm run dev -- --port ${PORT} --strictPort --bypass-lock`,
+  port: PORT,
+};
+
 export default defineConfig({
   outputDir: 'build/playwright',
   fullyParallel: true,
@@ -18,11 +24,7 @@ export default defineConfig({
     timezoneId: 'America/Los_Angeles',
     launchOptions: {executablePath: findChromium()},
   },
-  webServer: {
-    // --bypass-lock lets this run beside an open preview.
-    command: `npm run dev -- --port ${PORT} --strictPort --bypass-lock`,
-    port: PORT,
-  },
+  webServer: PREVIEW_SERVER,
   projects: [
     {name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts'},
     {name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts'},

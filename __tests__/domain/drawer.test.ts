@@ -158,3 +158,11 @@ describe('removeDemoRecords', () => {
     expect(removeDemoRecords(drawer, options).settings.isDemo).toBe(false);
   });
 });
+
+it('rejects an occasion whose postcard is missing', () => {
+  const orphan = buildOccasion({postcardId: 'a1'});
+
+  expect(() => upsertOccasion(buildDrawer(), orphan)).toThrow(
+    'postcardId "a1" does not match any postcard',
+  );
+});

@@ -67,7 +67,7 @@ describe('the export prompt', () => {
     expect(queryButton(/Make a backup/)).not.toBeOnTheScreen();
   });
 
-  it.failing('is absent after restoring a backup made today', async () => {
+  it('is absent after restoring a backup made today', async () => {
     const services = await renderApp({
       drawer,
       now: '2027-12-01T09:00:00-08:00',

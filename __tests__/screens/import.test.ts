@@ -8,13 +8,8 @@ import {
   selectValue,
 } from '../support/actions';
 import {buildDrawer, buildPostcard} from '../support/builders';
-import {getHeading, listCatalogueLabels} from '../support/queries';
-import {
-  advanceTime,
-  readSavedDrawer,
-  relaunchApp,
-  renderApp,
-} from '../support/renderApp';
+import {listCatalogueLabels} from '../support/queries';
+import {advanceTime, readSavedDrawer, renderApp} from '../support/renderApp';
 
 const CSV = [
   'Title,Year,Status,Box',
@@ -74,17 +69,14 @@ describe('from Settings', () => {
     await advanceTime();
   });
 
-  it.failing(
-    'is cancelled by "Choose another file" while it runs',
-    async () => {
-      await pickSpreadsheetFile(`Name${'\nBridge'.repeat(1000)}`);
-      fireEvent.press(getButton('Import 1,000 postcards'));
-      fireEvent.press(getButton('Choose another file'));
-      await advanceTime();
+  it('is cancelled by "Choose another file" while it runs', async () => {
+    await pickSpreadsheetFile(`Name${'\nBridge'.repeat(1000)}`);
+    fireEvent.press(getButton('Import 1,000 postcards'));
+    fireEvent.press(getButton('Choose another file'));
+    await advanceTime();
 
-      expect(getImportedPostcards()).toHaveLength(0);
-    },
-  );
+    expect(getImportedPostcards()).toHaveLength(0);
+  });
 
   describe('the review', () => {
     beforeEach(() => pickSpreadsheetFile(CSV));
@@ -179,27 +171,17 @@ describe('from Settings', () => {
       expect(listCatalogueLabels()).toEqual(['PC-0001']);
     });
 
-    it.failing(
-      'leaves a readable drawer when an open occasion form is then saved',
-      async () => {
-        await pressButton(/^PC-0002/);
-        await pressButton('Log occasion');
-        await pressButton('Undo');
-        await pressButton('Save');
-        await relaunchApp(services);
+    it('hides Undo while a form links to an imported postcard', async () => {
+      await pressButton(/^PC-0002/);
+      await pressButton('Log occasion');
 
-        expect(
-          screen.queryByText('Your drawer could not be opened'),
-        ).not.toBeOnTheScreen();
-      },
-    );
+      expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+    });
 
-    it.failing('removes the imported postcards from a selection', async () => {
+    it('hides Undo in selection mode', async () => {
       await pressButton('Select postcards');
-      await pressButton('Select all');
-      await pressButton('Undo');
 
-      expect(screen.getByRole('heading')).toHaveTextContent('1 selected');
+      expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
     });
   });
 });
@@ -216,13 +198,5 @@ describe('from the empty Drawer', () => {
     await pressButton('Back');
 
     expect(getButton('Drawer, 2 postcards')).toBeOnTheScreen();
-  });
-
-  it.failing('ends selection mode when Undo empties the Drawer', async () => {
-    await pressButton('Select postcards');
-    await pressButton('Undo');
-    await pressButton('Back');
-
-    expect(getHeading('Your drawer')).toBeOnTheScreen();
   });
 });

@@ -202,16 +202,13 @@ describe('an existing occasion', () => {
     ]);
   });
 
-  it.failing(
-    'keeps its UTC offset when the same day is picked again',
-    async () => {
-      await pressButton(/^14 Oct 2027/);
-      await selectOption(/^Date: /, '14 October 2027');
-      await pressButton('Save');
+  it('keeps its UTC offset when the same day is picked again', async () => {
+    await pressButton(/^14 Oct 2027/);
+    await selectOption(/^Date: /, '14 October 2027');
+    await pressButton('Save');
 
-      expect(getSavedOccasions()[0].at).toBe('2027-10-14T23:30:00+09:00');
-    },
-  );
+    expect(getSavedOccasions()[0].at).toBe('2027-10-14T23:30:00+09:00');
+  });
 
   it('has its location suggested for the next occasion', async () => {
     await pressButton('Log occasion');

@@ -58,7 +58,7 @@ it('stores a toggled star', async () => {
   expect(readSavedDrawer(services).postcards[0].favourite).toBe(true);
 });
 
-it.failing('closes its delete confirmation on a reminder tap', async () => {
+it('closes its delete confirmation on a reminder tap', async () => {
   await pressButton('Delete');
   await tapReminder(services);
 

@@ -235,16 +235,13 @@ describe('an existing postcard', () => {
     });
   });
 
-  it.failing(
-    'does not leave its picture in the form after Duplicate and "Save and add another"',
-    async () => {
-      await pressButton('Duplicate');
-      await pressButton('Save and add another');
-      await pressButton(/Change picture/);
+  it('does not leave its picture in the form after Duplicate and "Save and add another"', async () => {
+    await pressButton('Duplicate');
+    await pressButton('Save and add another');
+    await pressButton(/Change picture/);
 
-      expect(screen.getByRole('radio', {name: 'Town'})).not.toBeChecked();
-    },
-  );
+    expect(screen.getByRole('radio', {name: 'Town'})).not.toBeChecked();
+  });
 
   it('is duplicated without its linked records', async () => {
     await pressButton('Duplicate');

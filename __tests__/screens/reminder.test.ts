@@ -37,19 +37,14 @@ describe('while off', () => {
     expect(services.systemUi.openSettingsCount).toBe(1);
   });
 
-  it.failing(
-    'removes the denial hint once permission is granted in the system settings',
-    async () => {
-      services.reminderScheduler.permissionAnswer = 'denied';
-      await setReminder(true);
-      services.reminderScheduler.isPermissionGranted = true;
-      await enterForeground();
+  it('removes the denial hint once permission is granted in the system settings', async () => {
+    services.reminderScheduler.permissionAnswer = 'denied';
+    await setReminder(true);
+    services.reminderScheduler.isPermissionGranted = true;
+    await enterForeground();
 
-      expect(
-        screen.queryByText(/^Notifications are off/),
-      ).not.toBeOnTheScreen();
-    },
-  );
+    expect(screen.queryByText(/^Notifications are off/)).not.toBeOnTheScreen();
+  });
 
   it('stays off with a message when scheduling fails', async () => {
     services.reminderScheduler.schedulingError = new Error('scheduling failed');

@@ -1,7 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {
   enterSearch,
-  enterText,
   getButton,
   longPressButton,
   pressAndroidBack,
@@ -109,23 +108,13 @@ describe('all results of a search', () => {
     expect(listSavedValues('status')).toEqual(['missing', 'sent', 'inDrawer']);
   });
 
-  it.failing(
-    'stay undone when an edit form that was open during Undo is saved',
-    async () => {
-      await selectOption('Set status', 'Lent');
-      await pressButton(/^PC-0001/);
-      await pressButton('Edit');
-      await pressButton('Undo');
-      await enterText('Note', 'Torn corner');
-      await pressButton('Save');
+  it('cannot have a change undone while one is open in the edit form', async () => {
+    await selectOption('Set status', 'Lent');
+    await pressButton(/^PC-0001/);
+    await pressButton('Edit');
 
-      expect(listSavedValues('status')).toEqual([
-        'inDrawer',
-        'sent',
-        'inDrawer',
-      ]);
-    },
-  );
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
 
   it('become favourites', async () => {
     await pressButton('Favourite');

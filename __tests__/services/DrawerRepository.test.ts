@@ -214,7 +214,7 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
       });
 
       await expect(repository.save(nextDrawer)).rejects.toThrow(
-        'may be the only copy',
+        'was not recovered',
       );
 
       expect(getFiles()).toEqual({[TEMP_PATH]: SAVED_JSON});

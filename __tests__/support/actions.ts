@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {Modal} from 'react-native';
 import {SwipeRow} from 'react-native-swipe-list-view';
@@ -27,7 +28,11 @@ export const enterText = async (label: Name, text: string) => {
 };
 
 export const setSlider = async (label: string, value: number) => {
-  fireEvent(screen.getByLabelText(label), 'valueChange', value);
+  fireEvent(
+    screen.getByLabelText(label).findByType(Slider),
+    'valueChange',
+    value,
+  );
   await advanceTime();
 };
 
@@ -108,7 +113,7 @@ export const pressAndroidBack = async () => {
 
 export const tapReminder = async ({reminderScheduler}: FakeServices) => {
   act(() => reminderScheduler.triggerOpen());
-  await advanceTime();
+  await advanceTime(1000);
 };
 
 export const enterForeground = async () => {

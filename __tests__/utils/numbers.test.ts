@@ -64,3 +64,7 @@ describe('formatInteger', () => {
     expect(formatInteger(value)).toBe(expected);
   });
 });
+
+it.each(['1,000', '1.000'])('parses the ambiguous %s as NaN', text => {
+  expect(parseDecimal(text)).toBeNaN();
+});

@@ -1,3 +1,4 @@
+import {delay} from 'es-toolkit';
 import {get, set} from 'idb-keyval';
 import {InMemoryFileSystem} from '../InMemoryFileSystem';
 
@@ -13,6 +14,12 @@ export class PersistentFileSystem extends InMemoryFileSystem {
   async loadFiles(): Promise<void> {
     const files = await get<[string, string][]>(this.storageKey);
     files?.forEach(([path, bytes]) => this.files.set(path, bytes));
+  }
+
+  // A native call returns to the event loop, which lets the UI run between chunks.
+  async appendFile(path: string, base64: string): Promise<void> {
+    await delay(0);
+    await super.appendFile(path, base64);
   }
 
   async moveFile(sourcePath: string, destinationPath: string): Promise<void> {

@@ -20,7 +20,7 @@ body {
   scrollbar-width: none;
 }
 
-/* The app draws its own focus ring, border and chevron around these. */
+/* The app draws its own focus ring around these. */
 input,
 textarea {
   outline: none;
@@ -30,16 +30,18 @@ select {
   appearance: none;
   background: none;
   border: 0;
-  min-width: 0;
-  padding: 0 30px 0 12px;
-  position: relative;
-  text-overflow: ellipsis;
-  border-radius: 10px;
+  font-size: 16px;
 }
 
-option {
-  background: Canvas;
-  color: CanvasText;
+div:has(> select:focus-visible) {
+  outline: auto;
+}
+
+/* As on a phone, a covered screen keeps its layout. Rows of zero height would
+   make FlashList mount the whole list. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }
 
 .time-picker {

@@ -25,6 +25,7 @@ const OPTIONAL_MODULES = [
 
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
+  cacheDir: `../../node_modules/.vite/${mode}`,
   define: {global: 'globalThis', __DEV__: mode === 'development'},
   resolve: {
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],

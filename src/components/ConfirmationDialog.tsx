@@ -6,6 +6,7 @@ import {SCREEN_MARGIN, SHADOWS} from '../theme/metrics';
 import {getCardStyle} from '../theme/surfaces';
 import ActionButton from './ActionButton';
 import AppText from './AppText';
+import {useModalRegistration} from './layout/OpenModalsContext';
 
 export interface DialogButton {
   label: string;
@@ -37,6 +38,7 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
   const styles = useStyles();
   const {width, height} = useWindowDimensions();
   const handleDismiss = () => onClose(null);
+  useModalRegistration(handleDismiss);
 
   return (
     <Dialog.Container
@@ -79,7 +81,7 @@ const ConfirmationDialog: React.FC<ConfirmationDialogProps> = ({
 const useStyles = makeStyles(({colors}) => ({
   dialog: {
     ...getCardStyle(colors),
-    // The library's backdrop is too faint to set the dialog apart in the dark theme.
+    // The backdrop has a fixed 0.3 opacity, which gives too little contrast in the dark theme.
     borderColor: colors.outline,
     boxShadow: SHADOWS.raised,
     margin: 0,

@@ -4,7 +4,7 @@ import IconButton from './IconButton';
 
 interface FavouriteButtonProps {
   isFavourite: boolean;
-  /** Tells the buttons of a list apart for a screen reader. */
+  /** Makes the accessibility label unique in a list. */
   recordName?: string;
   style?: StyleProp<ViewStyle>;
   onChange: (isFavourite: boolean) => void;

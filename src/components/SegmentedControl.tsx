@@ -7,12 +7,18 @@ import AppText from './AppText';
 import type {ChoiceProps} from './options';
 import Touchable from './Touchable';
 
+interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  /** Yoga gives a row with growing children all the available width. */
+  isFullWidth?: boolean;
+}
+
 const SegmentedControl = <Value extends string>({
   label,
   options,
   value,
+  isFullWidth,
   onChange,
-}: ChoiceProps<Value>) => {
+}: SegmentedControlProps<Value>) => {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -23,7 +29,7 @@ const SegmentedControl = <Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            style={styles.target}
+            style={[styles.target, isFullWidth && styles.growing]}
             onPress={() => onChange(option.value)}>
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -46,14 +52,15 @@ const useStyles = makeStyles(({colors}) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
-  target: {flexGrow: 1, minHeight: CONTROL_HEIGHT, minWidth: 56, padding: 3},
+  target: {minWidth: 56, padding: 3},
+  growing: {flexGrow: 1},
   segment: {
     alignItems: 'center',
     borderColor: TRANSPARENT,
     borderRadius: CONTROL_RADIUS - 2,
     borderWidth: 1,
-    flexGrow: 1,
     justifyContent: 'center',
+    minHeight: CONTROL_HEIGHT - 6,
     paddingHorizontal: 8,
   },
   selected: {

@@ -17,3 +17,8 @@ export const buildOptions = <Value extends string>(
   values: readonly Value[],
   formatLabel: (value: Value) => string = formatEnumLabel,
 ): Option<Value>[] => values.map(value => ({value, label: formatLabel(value)}));
+
+export const getOptionLabel = <Value>(
+  options: Option<Value>[],
+  value: Value | undefined,
+): string => options.find(option => option.value === value)?.label ?? '';

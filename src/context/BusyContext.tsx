@@ -32,7 +32,8 @@ export const BusyProvider: React.FC<React.PropsWithChildren> = ({children}) => {
   );
 };
 
-export const useWaitForTask = () => useRequiredContext(BusyContext);
+export const useWaitForTask = () =>
+  useRequiredContext(BusyContext, 'BusyContext');
 
 const styles = StyleSheet.create({
   content: {flex: 1},

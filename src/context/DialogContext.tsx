@@ -5,12 +5,12 @@ import ConfirmationDialog, {
   type DialogButton,
   type DialogContent,
 } from '../components/ConfirmationDialog';
+import {
+  MODAL_DISMISSAL_MS,
+  OpenModalsContext,
+} from '../components/layout/OpenModalsContext';
 import {useSingleFlight} from '../hooks/useSingleFlight';
 import {useRequiredContext} from './useRequiredContext';
-
-// react-native-dialog fades out for 300 ms. Until it has closed it cannot be
-// reopened, and iOS presents no other modal, share sheet or picker.
-const DISMISSAL_DURATION_MS = 400;
 
 /** Resolves, once the dialog has closed, with the pressed button or null. */
 type ShowDialog = (content: DialogContent) => Promise<DialogButton | null>;
@@ -23,6 +23,7 @@ export const DialogProvider: React.FC<React.PropsWithChildren> = ({
   children,
 }) => {
   const [dialogProps, setDialogProps] = useState<DialogProps | null>(null);
+  const [openModals] = useState(() => new Set<() => void>());
   // A double tap must not ask the same question twice.
   const runSingleFlight = useSingleFlight();
 
@@ -34,7 +35,7 @@ export const DialogProvider: React.FC<React.PropsWithChildren> = ({
           setDialogProps({...content, isVisible: true, onClose: resolve}),
         );
         setDialogProps(props => props && {...props, isVisible: false});
-        await delay(DISMISSAL_DURATION_MS);
+        await delay(MODAL_DISMISSAL_MS);
         setDialogProps(null);
         return button;
       }),
@@ -42,17 +43,20 @@ export const DialogProvider: React.FC<React.PropsWithChildren> = ({
   );
 
   return (
-    <DialogContext value={showDialog}>
-      {children}
-      {dialogProps && (
-        <>
-          {/* Blocks touches between the dialog's closing and its result. */}
-          <View collapsable={false} style={StyleSheet.absoluteFill} />
-          <ConfirmationDialog {...dialogProps} />
-        </>
-      )}
-    </DialogContext>
+    <OpenModalsContext value={openModals}>
+      <DialogContext value={showDialog}>
+        {children}
+        {dialogProps && (
+          <>
+            {/* Blocks touches between the dialog's closing and its result. */}
+            <View collapsable={false} style={StyleSheet.absoluteFill} />
+            <ConfirmationDialog {...dialogProps} />
+          </>
+        )}
+      </DialogContext>
+    </OpenModalsContext>
   );
 };
 
-export const useShowDialog = () => useRequiredContext(DialogContext);
+export const useShowDialog = () =>
+  useRequiredContext(DialogContext, 'DialogContext');

@@ -4,4 +4,5 @@ import {useRequiredContext} from './useRequiredContext';
 
 export const ServicesContext = createContext<AppServices | null>(null);
 
-export const useServices = () => useRequiredContext(ServicesContext);
+export const useServices = () =>
+  useRequiredContext(ServicesContext, 'ServicesContext');

@@ -2,10 +2,11 @@ import {useContext, type Context} from 'react';
 
 export const useRequiredContext = <Value>(
   context: Context<Value | null>,
+  contextName: string,
 ): Value => {
   const value = useContext(context);
   if (value === null) {
-    throw new Error('context is read outside its provider');
+    throw new Error(`${contextName} is read outside its provider`);
   }
   return value;
 };

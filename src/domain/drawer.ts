@@ -1,8 +1,14 @@
-import {collectIds, EMPTY_RECORD_SET} from './records';
+import {
+  collectIds,
+  EMPTY_RECORD_SET,
+  getLinkedPostcard,
+  indexPostcards,
+} from './records';
 import type {
   BackNote,
   Drawer,
   DrawerFile,
+  Entry,
   Occasion,
   Postcard,
   RecordSet,
@@ -35,6 +41,12 @@ export const extractDrawer = ({
   backNotes,
 }: DrawerFile): Drawer => ({settings, postcards, occasions, backNotes});
 
+/** The backup itself is the latest export of the records in it. */
+export const createRestoredDrawer = (backup: DrawerFile): Drawer => ({
+  ...extractDrawer(backup),
+  settings: {...backup.settings, lastExportAt: backup.exportedAt},
+});
+
 export const updateSettings = (
   drawer: Drawer,
   changes: Partial<Settings>,
@@ -43,22 +55,26 @@ export const updateSettings = (
   settings: {...drawer.settings, ...changes},
 });
 
-const upsertRecord = <Item extends {id: string}>(
-  records: Item[],
-  record: Item,
-): Item[] =>
-  records.some(({id}) => id === record.id)
-    ? records.map(current => (current.id === record.id ? record : current))
-    : [...records, record];
+const upsertEntry = <Item extends Entry>(
+  postcards: Postcard[],
+  entries: Item[],
+  entry: Item,
+): Item[] => {
+  // Throws for an orphan, which would make the saved file invalid.
+  getLinkedPostcard(indexPostcards(postcards), entry.postcardId);
+  return entries.some(({id}) => id === entry.id)
+    ? entries.map(current => (current.id === entry.id ? entry : current))
+    : [...entries, entry];
+};
 
 export const upsertOccasion = (drawer: Drawer, occasion: Occasion): Drawer => ({
   ...drawer,
-  occasions: upsertRecord(drawer.occasions, occasion),
+  occasions: upsertEntry(drawer.postcards, drawer.occasions, occasion),
 });
 
 export const upsertBackNote = (drawer: Drawer, backNote: BackNote): Drawer => ({
   ...drawer,
-  backNotes: upsertRecord(drawer.backNotes, backNote),
+  backNotes: upsertEntry(drawer.postcards, drawer.backNotes, backNote),
 });
 
 export type UnnumberedPostcard = Omit<Postcard, 'catalogueNo'>;

@@ -9,7 +9,7 @@ export class NewerVersionError extends InputError {
   }
 }
 
-interface FieldProblem {
+interface FieldErrorDetails {
   subject: string;
   field: string;
   value: unknown;
@@ -18,7 +18,7 @@ interface FieldProblem {
 }
 
 export class FieldError extends InputError {
-  constructor({subject, field, value, expected}: FieldProblem) {
+  constructor({subject, field, value, expected}: FieldErrorDetails) {
     const actual =
       value === undefined
         ? `no ${field}`

@@ -3,7 +3,7 @@ import RestoreComparison from '../components/records/RestoreComparison';
 import {useWaitForTask} from '../context/BusyContext';
 import {useServices} from '../context/ServicesContext';
 import {formatTimestamp} from '../domain/dates';
-import {extractDrawer} from '../domain/drawer';
+import {createRestoredDrawer} from '../domain/drawer';
 import {NewerVersionError} from '../domain/drawerFileErrors';
 import type {DrawerFile} from '../domain/schemas';
 import {pickBackup} from '../services/pickBackup';
@@ -61,7 +61,7 @@ export const useRestore = () => {
     ).catch(handlePickError);
     if (backup && (await confirmRestore(backup))) {
       await runReplacement(
-        replaceDrawer(extractDrawer(backup)),
+        replaceDrawer(createRestoredDrawer(backup)),
         handleRestored,
       );
     }

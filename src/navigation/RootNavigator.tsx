@@ -6,9 +6,9 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTheme} from '@rneui/themed';
-import React, {useEffect} from 'react';
-import {useServices} from '../context/ServicesContext';
+import React, {useCallback} from 'react';
 import {useIsReduceMotionEnabled} from '../hooks/useIsReduceMotionEnabled';
+import {useOnReminderOpen} from '../hooks/useOnReminderOpen';
 import BackNoteFormScreen from '../screens/backNotes/BackNoteFormScreen';
 import BackNoteListScreen from '../screens/backNotes/BackNoteListScreen';
 import HomeScreen from '../screens/home/HomeScreen';
@@ -26,17 +26,15 @@ import type {RootStackParamList} from './types';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const RootNavigator: React.FC = () => {
-  const {reminderScheduler} = useServices();
   const {colors, mode} = useTheme().theme;
   const navigationRef = useNavigationContainerRef();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
 
-  useEffect(
-    () =>
-      reminderScheduler.onOpen(() =>
-        navigationRef.dispatch(StackActions.popTo('Home')),
-      ),
-    [reminderScheduler, navigationRef],
+  useOnReminderOpen(
+    useCallback(
+      () => navigationRef.dispatch(StackActions.popTo('Home')),
+      [navigationRef],
+    ),
   );
 
   const navigationTheme = {
@@ -50,6 +48,8 @@ const RootNavigator: React.FC = () => {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          // From iOS 26, a swipe that closes a row's actions would also go back.
+          fullScreenGestureEnabled: false,
           title: 'Deckle',
           animation: isReduceMotionEnabled ? 'fade' : 'default',
         }}>

@@ -90,14 +90,16 @@ export class DrawerRepository {
     await this.fileSystem.mkdir(this.directory);
     const {status} = await this.recoverFile().catch(() => UNREADABLE_RESULT);
     if (status === 'newerVersion') {
-      throw new Error(`${this.filePath} has a newer schemaVersion`);
+      throw new Error(`filePath "${this.filePath}" has a newer schemaVersion`);
     }
     if (
       status === 'unreadable' ||
       (status === 'valid' && this.isCopyRequired)
     ) {
       if (!(await this.fileSystem.exists(this.filePath))) {
-        throw new Error(`${this.tempFilePath} may be the only copy`);
+        throw new Error(
+          `tempFilePath "${this.tempFilePath}" was not recovered and filePath is missing`,
+        );
       }
       await this.keepCorruptCopy();
     }

@@ -28,6 +28,10 @@ export const pickTextFile = async (
     return null;
   }
   assertSize(file.size ?? 0, maxBytes);
+  // createLocalCopy rejects an empty file on Android.
+  if (file.size === 0) {
+    return {name: file.name, text: ''};
+  }
 
   const path = await file.createLocalCopy();
   try {

@@ -15,9 +15,14 @@ interface Notice {
 
 const noticeSlice = createSlice({
   name: 'notice',
-  initialState: null as Notice | null,
+  // sequenceNumber distinguishes consecutive notices with the same message.
+  initialState: null as (Notice & {sequenceNumber: number}) | null,
   reducers: {
-    noticeShown: (_, action: PayloadAction<Notice>) => freeze(action.payload),
+    noticeShown: (state, action: PayloadAction<Notice>) =>
+      freeze({
+        ...action.payload,
+        sequenceNumber: (state?.sequenceNumber ?? 0) + 1,
+      }),
     noticeDismissed: () => null,
   },
   extraReducers: builder => {

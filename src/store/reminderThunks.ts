@@ -72,8 +72,14 @@ export const syncReminder =
         await dispatch(
           scheduleReminder(() => reminderScheduler.hasPermission()),
         );
-      } else {
-        await reminderScheduler.cancel().catch(noop);
+        return;
+      }
+      await reminderScheduler.cancel().catch(noop);
+      if (
+        status.reminderError === 'permissionDenied' &&
+        (await reminderScheduler.hasPermission().catch(noop))
+      ) {
+        dispatch(reminderErrorChanged(null));
       }
     });
 

@@ -7,7 +7,7 @@ import {drawerReplaced} from './drawerSlice';
 import {syncReminder} from './reminderThunks';
 import {loadFailed, saveFailed, saveSucceeded} from './statusSlice';
 
-/** Reads the state when its turn comes, so changes made during a write are merged. */
+/** Reads the state when the queued task starts, so changes made during a write are merged. */
 export const saveDrawer =
   (): AppThunk<Promise<void>> =>
   (dispatch, getState, {repository, storageQueue}) =>

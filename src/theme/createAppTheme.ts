@@ -63,7 +63,10 @@ export const createAppTheme = (mode: 'light' | 'dark') => {
         keyboardAppearance: mode,
         placeholderTextColor: colors.textSecondary,
         renderErrorMessage: false,
-        selectionColor: colors.outline,
+        cursorColor: colors.link,
+        selectionHandleColor: colors.link,
+        // Android draws the highlight in exactly this color.
+        selectionColor: `${colors.link}80`,
       },
       ListItem: {
         pad: 0,

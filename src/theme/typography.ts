@@ -1,4 +1,4 @@
-import type {TextStyle} from 'react-native';
+import {Platform, type TextStyle} from 'react-native';
 
 // PostScript names, which match the file names and so serve both platforms.
 const SERIF = 'Literata-SemiBold';
@@ -7,6 +7,26 @@ const SANS = 'IBMPlexSans-Regular';
 const SANS_BOLD = 'IBMPlexSans-SemiBold';
 const MONO = 'IBMPlexMono-Medium';
 
+const SERIF_LINE_HEIGHT_RATIO = 1.485;
+
+// iOS selects the face by fontStyle. Android would look for an _italic font file.
+const QUOTE = {
+  fontFamily: SERIF_ITALIC,
+  fontStyle: Platform.OS === 'ios' ? 'italic' : 'normal',
+} as const;
+
+// iOS draws a line too high when lineHeight is below the font's own, so large
+// text keeps that height and a negative margin removes the excess.
+const createLargeSerif = (fontSize: number, height: number) => {
+  const lineHeight = Math.ceil(fontSize * SERIF_LINE_HEIGHT_RATIO);
+  return {
+    fontFamily: SERIF,
+    fontSize,
+    lineHeight,
+    marginVertical: (height - lineHeight) / 2,
+  };
+};
+
 const LABEL = {
   fontFamily: MONO,
   letterSpacing: 0.7,
@@ -14,15 +34,15 @@ const LABEL = {
 } as const;
 
 export const TYPOGRAPHY = {
-  year: {fontFamily: SERIF, fontSize: 44, lineHeight: 54},
-  display: {fontFamily: SERIF, fontSize: 32, lineHeight: 38},
-  number: {fontFamily: SERIF, fontSize: 30, lineHeight: 36},
+  year: createLargeSerif(44, 54),
+  display: createLargeSerif(32, 38),
+  number: createLargeSerif(30, 36),
   headline: {fontFamily: SERIF, fontSize: 26, lineHeight: 33},
-  header: {fontFamily: SERIF, fontSize: 22, lineHeight: 28},
+  header: createLargeSerif(22, 28),
   title: {fontFamily: SERIF, fontSize: 19, lineHeight: 25},
   subtitle: {fontFamily: SERIF, fontSize: 17, lineHeight: 23},
-  quote: {fontFamily: SERIF_ITALIC, fontSize: 17, lineHeight: 26},
-  quoteSmall: {fontFamily: SERIF_ITALIC, fontSize: 13, lineHeight: 18},
+  quote: {...QUOTE, fontSize: 17, lineHeight: 26},
+  quoteSmall: {...QUOTE, fontSize: 13, lineHeight: 18},
   // No lineHeight: it misplaces the text of a single-line input on iOS.
   input: {fontFamily: SANS, fontSize: 16},
   body: {fontFamily: SANS, fontSize: 15, lineHeight: 21},

@@ -1,4 +1,5 @@
-const DECIMAL_PATTERN = /^[-+]?(\d+\.?\d*|\.\d+)$/;
+// Three digits after the separator are ambiguous: `1,000` can be a thousand.
+const DECIMAL_PATTERN = /^[-+]?(\d+(\.\d{0,2})?|\.\d{1,2})$/;
 
 /** Accepts a comma as the decimal separator. Returns NaN for blank or malformed text. */
 export const parseDecimal = (text: string): number => {

@@ -101,6 +101,7 @@ it('keeps only year, stock, format, finish and status for the next postcard', ()
 
   expect(getNextPostcardFormValues(previous)).toEqual({
     name: '',
+    illustration: null,
     keptSinceYear: '1998',
     paperStock: 'linen',
     format: 'square',

@@ -16,7 +16,7 @@ import type {Entry} from '../../domain/schemas';
 import {TRANSPARENT} from '../../theme/colors';
 import CalendarDay from './CalendarDay';
 import CalendarHeader from './CalendarHeader';
-import MonthJump from './MonthJump';
+import MonthPicker from './MonthPicker';
 import WeekdayRow from './WeekdayRow';
 
 // The library reads its theme only at mount, so it holds no theme colour.
@@ -37,7 +37,7 @@ const MonthCalendar: React.FC<MonthCalendarProps> = ({
   onMonthChange,
 }) => {
   const maxYear = getCurrentYear();
-  const [isJumping, setIsJumping] = useState(false);
+  const [isMonthPickerOpen, setIsMonthPickerOpen] = useState(false);
   const [yearMonth, setYearMonth] = useState(
     buildYearMonth(
       clamp(getYear(selectedDate), MIN_YEAR, maxYear),
@@ -56,15 +56,15 @@ const MonthCalendar: React.FC<MonthCalendarProps> = ({
   }, [entries, yearMonth, selectedDate]);
 
   const showMonth = (nextYearMonth: string) => {
-    setIsJumping(false);
+    setIsMonthPickerOpen(false);
     if (nextYearMonth !== yearMonth) {
       setYearMonth(nextYearMonth);
       onMonthChange?.(nextYearMonth);
     }
   };
 
-  if (isJumping) {
-    return <MonthJump yearMonth={yearMonth} onSelect={showMonth} />;
+  if (isMonthPickerOpen) {
+    return <MonthPicker yearMonth={yearMonth} onSelect={showMonth} />;
   }
 
   const firstDate = `${yearMonth}-01`;
@@ -79,7 +79,7 @@ const MonthCalendar: React.FC<MonthCalendarProps> = ({
         onStep={direction =>
           showMonth(dayjs(firstDate).add(direction, 'month').format('YYYY-MM'))
         }
-        onTitlePress={() => setIsJumping(true)}
+        onTitlePress={() => setIsMonthPickerOpen(true)}
       />
       <Calendar
         hideExtraDays

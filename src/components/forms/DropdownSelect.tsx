@@ -2,13 +2,12 @@ import {Picker} from '@react-native-picker/picker';
 import {makeStyles} from '@rneui/themed';
 import React from 'react';
 import {View} from 'react-native';
-import {TRANSPARENT} from '../../theme/colors';
-import {CONTROL_HEIGHT} from '../../theme/metrics';
-import {getInputBoxStyle} from '../../theme/surfaces';
+import {CONTROL_RADIUS} from '../../theme/metrics';
 import {TYPOGRAPHY} from '../../theme/typography';
-import Icon from '../Icon';
-import type {ChoiceProps} from '../options';
+import {getOptionLabel, type ChoiceProps} from '../options';
+import FieldBox from './FieldBox';
 
+// The closed Android picker cannot be styled, so a FieldBox covers it and lets touches through.
 const DropdownSelect: React.FC<ChoiceProps<string>> = ({
   label,
   options,
@@ -17,37 +16,32 @@ const DropdownSelect: React.FC<ChoiceProps<string>> = ({
 }) => {
   const styles = useStyles();
   return (
-    <View style={styles.box}>
-      <Icon name="chevron-down" color="textSecondary" style={styles.chevron} />
+    <View style={styles.container}>
       <Picker
         mode="dropdown"
         accessibilityLabel={label}
         selectedValue={value}
-        dropdownIconColor={TRANSPARENT}
         style={styles.picker}
         onValueChange={selectedValue => onChange(selectedValue)}>
         {options.map(option => (
           <Picker.Item key={option.value} style={styles.item} {...option} />
         ))}
       </Picker>
+      <View aria-hidden pointerEvents="none">
+        <FieldBox text={getOptionLabel(options, value)} />
+      </View>
     </View>
   );
 };
 
 const useStyles = makeStyles(({colors}) => ({
-  box: {...getInputBoxStyle(colors), overflow: 'hidden'},
-  picker: {
-    ...TYPOGRAPHY.input,
-    color: colors.text,
-    flex: 1,
-    minHeight: CONTROL_HEIGHT - 2,
-  },
+  container: {borderRadius: CONTROL_RADIUS, overflow: 'hidden'},
+  picker: {height: '100%', position: 'absolute', width: '100%'},
   item: {
     ...TYPOGRAPHY.input,
     backgroundColor: colors.surface,
     color: colors.text,
   },
-  chevron: {position: 'absolute', right: 8},
 }));
 
 export default DropdownSelect;

@@ -34,6 +34,8 @@ const FormScrollView: React.FC<React.PropsWithChildren> = ({children}) => {
   return (
     <ScrollContent
       ref={scrollViewRef}
+      // iOS would clamp scrollTo to the height before the keyboard animation.
+      scrollToOverflowEnabled
       scrollEventThrottle={16}
       onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
       onScroll={event => {

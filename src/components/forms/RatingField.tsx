@@ -1,16 +1,15 @@
 import Slider from '@react-native-community/slider';
 import {useTheme} from '@rneui/themed';
-import {range} from 'es-toolkit';
+import {clamp} from 'es-toolkit';
 import React from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type AccessibilityActionEvent} from 'react-native';
 import {MAX_RATING, MIN_RATING} from '../../domain/fields';
 import {MIN_TOUCH_SIZE} from '../../theme/metrics';
 import AppText from '../AppText';
 import type {FieldProps} from './types';
 
-// The slider indexes this list by its value, so it starts at 0.
-const SPOKEN_VALUES = range(MAX_RATING + 1).map(String);
+const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 const RatingField = <Values extends FieldValues>({
   control,
@@ -20,6 +19,13 @@ const RatingField = <Values extends FieldValues>({
 }: FieldProps<Values, number>) => {
   const {colors} = useTheme().theme;
   const {field} = useController({control, name});
+  const rating: number = field.value;
+
+  const handleAdjust = ({nativeEvent}: AccessibilityActionEvent) => {
+    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
+    field.onChange(clamp(rating + step, MIN_RATING, MAX_RATING));
+  };
+
   return (
     <View>
       <View style={styles.header}>
@@ -32,30 +38,38 @@ const RatingField = <Values extends FieldValues>({
           </AppText>
         </View>
         <AppText variant="title">
-          {field.value}
+          {rating}
           <AppText
             variant="caption"
             color="textSecondary">{` / ${MAX_RATING}`}</AppText>
         </AppText>
       </View>
-      <Slider
-        tapToSeek
-        accessibilityLabel={label}
-        accessibilityUnits="points"
-        accessibilityIncrements={SPOKEN_VALUES}
+      {/* On iOS, the slider's own value and adjust actions do not reach VoiceOver. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        accessibilityActions={ADJUST_ACTIONS}
+        aria-label={label}
         aria-valuemin={MIN_RATING}
         aria-valuemax={MAX_RATING}
-        aria-valuenow={field.value}
-        minimumValue={MIN_RATING}
-        maximumValue={MAX_RATING}
-        step={1}
-        value={field.value}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.border}
-        thumbTintColor={colors.primary}
-        style={styles.slider}
-        onValueChange={field.onChange}
-      />
+        aria-valuenow={rating}
+        aria-valuetext={`${rating} out of ${MAX_RATING}`}
+        onAccessibilityAction={handleAdjust}>
+        <View aria-hidden>
+          <Slider
+            tapToSeek
+            minimumValue={MIN_RATING}
+            maximumValue={MAX_RATING}
+            step={1}
+            value={rating}
+            minimumTrackTintColor={colors.primary}
+            maximumTrackTintColor={colors.border}
+            thumbTintColor={colors.primary}
+            style={styles.slider}
+            onValueChange={field.onChange}
+          />
+        </View>
+      </View>
     </View>
   );
 };

@@ -6,7 +6,7 @@ import {TYPOGRAPHY} from '../../theme/typography';
 import ActionButton from '../ActionButton';
 import Sheet from '../layout/Sheet';
 import {useSheet} from '../layout/useSheet';
-import type {ChoiceProps} from '../options';
+import {getOptionLabel, type ChoiceProps} from '../options';
 import FieldButton from './FieldButton';
 
 const WheelSelect: React.FC<ChoiceProps<string>> = ({
@@ -17,12 +17,12 @@ const WheelSelect: React.FC<ChoiceProps<string>> = ({
 }) => {
   const {colors} = useTheme().theme;
   const sheet = useSheet();
-  const selectedOption = options.find(option => option.value === value);
+
   return (
     <>
       <FieldButton
         label={label}
-        text={selectedOption?.label ?? ''}
+        text={getOptionLabel(options, value)}
         onPress={sheet.open}
       />
       {sheet.isOpen && (

@@ -27,14 +27,15 @@ const BusyOverlay: React.FC<BusyOverlayProps> = ({label}) => {
   }, [opacity]);
 
   return (
-    <Animated.View
-      style={[StyleSheet.absoluteFill, styles.backdrop, {opacity}]}
-      onStartShouldSetResponder={() => true}>
-      <View style={styles.panel}>
-        <ActivityIndicator aria-label={label} color={colors.link} />
-        <AppText style={styles.label}>{label}</AppText>
-      </View>
-    </Animated.View>
+    // The outer view blocks touches: iOS does not hit-test a view with opacity 0.
+    <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <Animated.View style={[styles.backdrop, {opacity}]}>
+        <View style={styles.panel}>
+          <ActivityIndicator aria-label={label} color={colors.link} />
+          <AppText style={styles.label}>{label}</AppText>
+        </View>
+      </Animated.View>
+    </View>
   );
 };
 
@@ -42,6 +43,7 @@ const useStyles = makeStyles(({colors}) => ({
   backdrop: {
     alignItems: 'center',
     backgroundColor: colors.scrim,
+    flex: 1,
     justifyContent: 'center',
     padding: 24,
   },

@@ -43,7 +43,9 @@ const Screen: React.FC<ScreenProps> = ({
         </View>
       </View>
       {bottomBar && (
-        <View style={[styles.surface, styles.bottomBar]}>{bottomBar}</View>
+        <View style={[styles.surface, styles.bottomBar]}>
+          <View style={styles.buttons}>{bottomBar}</View>
+        </View>
       )}
       <View
         style={[Boolean(bottomBar) && styles.surface, {height: insets.bottom}]}
@@ -69,12 +71,11 @@ const useStyles = makeStyles(({colors}) => ({
   bottomBar: {
     borderTopColor: colors.border,
     borderTopWidth: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 8,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: CARD_GAP,
   },
+  // No padding here: when Yoga wraps a row, it resolves a percent minWidth without it.
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
 }));
 
 export default Screen;

@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CARD_GAP, SCREEN_MARGIN} from '../../theme/metrics';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
+import {useModalRegistration} from './OpenModalsContext';
 
 interface SheetProps {
   title: string;
@@ -17,6 +18,7 @@ interface SheetProps {
 /** A bottom sheet that is open for as long as it is mounted. */
 const Sheet: React.FC<SheetProps> = ({title, hasList, onClose, children}) => {
   const insets = useSafeAreaInsets();
+  useModalRegistration(onClose);
   return (
     <Overlay
       isVisible

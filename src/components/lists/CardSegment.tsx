@@ -13,33 +13,44 @@ const CardSegment: React.FC<
   React.PropsWithChildren<Partial<SegmentPosition>>
 > = ({isFirst = true, isLast = true, children}) => {
   const styles = useStyles();
+  const corners = [
+    isFirst && styles.topCorners,
+    isLast && styles.bottomCorners,
+  ];
   return (
+    // iOS draws a partial border behind the children, so an inner view clips them.
     <View
-      style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <View style={styles.divider} />}
-      {children}
+      style={[
+        styles.border,
+        isFirst && styles.first,
+        isLast && styles.last,
+        corners,
+      ]}>
+      <View style={[styles.content, corners]}>
+        {!isFirst && <View style={styles.divider} />}
+        {children}
+      </View>
     </View>
   );
 };
 
 const useStyles = makeStyles(({colors}) => ({
-  segment: {
+  border: {
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderLeftWidth: 1,
     borderRightWidth: 1,
-    overflow: 'hidden',
   },
-  first: {
+  content: {overflow: 'hidden'},
+  first: {borderTopWidth: 1},
+  last: {borderBottomWidth: 1, marginBottom: 10},
+  topCorners: {
     borderTopLeftRadius: CARD_RADIUS,
     borderTopRightRadius: CARD_RADIUS,
-    borderTopWidth: 1,
   },
-  last: {
+  bottomCorners: {
     borderBottomLeftRadius: CARD_RADIUS,
     borderBottomRightRadius: CARD_RADIUS,
-    borderBottomWidth: 1,
-    marginBottom: 10,
   },
   divider: {backgroundColor: colors.border, height: 1, marginHorizontal: 14},
 }));

@@ -29,9 +29,9 @@ const IconRow: React.FC<IconRowProps> = ({
 }) => {
   const color = isDestructive ? 'red' : 'text';
   const label = (
-    <View style={styles.label}>
+    <View style={[styles.label, onPress && styles.shrinking]}>
       <Icon name={icon} color={color} />
-      <View style={styles.text}>
+      <View style={styles.shrinking}>
         <AppText variant="input" color={color}>
           {title}
         </AppText>
@@ -74,12 +74,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     flexGrow: 1,
-    flexShrink: 1,
     gap: 12,
+    maxWidth: '100%',
     paddingRight: 6,
     paddingVertical: 6,
   },
-  text: {flexShrink: 1},
+  shrinking: {flexShrink: 1},
 });
 
 export default IconRow;

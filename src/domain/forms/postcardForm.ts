@@ -26,7 +26,8 @@ export const getPostcardFormValues = (
     ...POSTCARD_DEFAULTS,
     name: '',
     keptSinceYear: getCurrentYear(),
-    illustration: undefined,
+    // The form library replaces undefined with the field's initial value.
+    illustration: null,
     ...source,
   };
   return {

@@ -1,4 +1,5 @@
 import {memoize} from 'es-toolkit';
+import {parseDecimal} from '../../utils/numbers';
 import {COLOUR_PRESETS, normalizeHexColour} from '../colours';
 import {getCurrentYear} from '../dates';
 import * as enums from '../enums';
@@ -12,9 +13,6 @@ export type TypedField = Exclude<keyof PostcardInput, 'name' | 'note'>;
 
 /** Returns undefined when cell does not fit the field. */
 type CellParser<Value> = (cell: string) => Value | undefined;
-
-// parseDecimal would read `1,000` as 1.
-const WHOLE_NUMBER_PATTERN = /^\d+([.,]00?)?$/;
 
 const createKeywordParser = <Value>(
   entries: [keyword: string, value: Value][],
@@ -49,9 +47,7 @@ const parseHexColour: CellParser<string> = cell =>
     : undefined;
 
 const parseNoteCount: CellParser<number> = cell =>
-  WHOLE_NUMBER_PATTERN.test(cell)
-    ? noteCountField.safeParse(parseInt(cell, 10)).data
-    : undefined;
+  noteCountField.safeParse(parseDecimal(cell)).data;
 
 const getYearField = memoize(createYearField);
 

@@ -34,7 +34,7 @@ export const IMPORT_FIELD_LABELS: Record<ImportField, string> = {
   note: 'Note',
 };
 
-/** The index of the column that feeds each field. */
+/** The index of the column that is mapped to each field. */
 export type ColumnMapping = Partial<Record<ImportField, number>>;
 
 type ColumnFinder = (

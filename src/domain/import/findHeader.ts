@@ -64,7 +64,7 @@ const inferHeader = (sampleRows: Row[]): Row | undefined => {
   return hasHeading ? candidate : undefined;
 };
 
-/** Returns undefined when in doubt, so that no postcard is lost as a header. */
+/** Returns undefined when the header is ambiguous, so that no postcard is lost as a header. */
 export const findHeader = (sampleRows: Row[]): Row | undefined =>
   maxBy(sampleRows.filter(isKnownHeader), row =>
     countKnownHeadings(row.cells),

@@ -27,8 +27,15 @@ const DateTimeField = <Values extends FieldValues>(
   const date = getDate(field.value);
   const time = getTime(field.value);
 
+  // An unchanged value keeps the UTC offset that it was written with.
+  const setDateTime = (nextDate: string, nextTime: string) => {
+    if (nextDate !== date || nextTime !== time) {
+      field.onChange(buildDateTime(nextDate, nextTime));
+    }
+  };
+
   const handleDateSelect = (selectedDate: string) => {
-    field.onChange(buildDateTime(selectedDate, time));
+    setDateTime(selectedDate, time);
     datePicker.close();
   };
 
@@ -67,9 +74,7 @@ const DateTimeField = <Values extends FieldValues>(
       {timePicker.isOpen && (
         <TimePickerModal
           time={time}
-          onChange={selectedTime =>
-            field.onChange(buildDateTime(date, selectedTime))
-          }
+          onChange={selectedTime => setDateTime(date, selectedTime)}
           onClose={timePicker.close}
         />
       )}
@@ -78,7 +83,7 @@ const DateTimeField = <Values extends FieldValues>(
 };
 
 const styles = StyleSheet.create({
-  // Room for six weeks, so that the arrows stay in place from month to month.
+  // minHeight fits six week rows, so the arrows keep their position in every month.
   calendar: {marginHorizontal: -10, minHeight: 350},
 });
 

@@ -25,6 +25,7 @@ const EntryFormLayout: React.FC<EntryFormLayoutProps> = ({
   const navigation = useRootNavigation();
   return (
     <AppScreen
+      isUndoHidden
       header={
         <ScreenHeader
           title={title}

@@ -1,10 +1,10 @@
 import React, {useState} from 'react';
-import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import AddButton from '../../components/layout/AddButton';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import ListControls from '../../components/lists/ListControls';
 import NoMatches from '../../components/lists/NoMatches';
+import ResultCount from '../../components/lists/ResultCount';
 import SearchField from '../../components/lists/SearchField';
 import {getCurrentDate, getDate} from '../../domain/dates';
 import type {EntryFilter} from '../../domain/entryQueries';
@@ -88,10 +88,9 @@ const EntryListLayout = <Item extends Entry>({
           {filterChip}
         </EntryFilterBar>
         {!selectedDate && isFiltered && (
-          <AppText
-            aria-live="polite"
-            variant="label"
-            color="textSecondary">{`${formatCount(listProps.entries.length, listProps.noun)} found`}</AppText>
+          <ResultCount
+            text={`${formatCount(listProps.entries.length, listProps.noun)} found`}
+          />
         )}
       </ListControls>
       {selectedDate && (

@@ -5,7 +5,8 @@ import BlankPostcard from '../../components/artwork/BlankPostcard';
 import PostcardSwatch from '../../components/artwork/PostcardSwatch';
 import type {Postcard} from '../../domain/schemas';
 
-const getLastThree = (postcards: Postcard[]) => postcards.slice(-3).reverse();
+const getLatestPostcards = (postcards: Postcard[]) =>
+  postcards.slice(-3).reverse();
 
 interface FeaturedPostcardsProps {
   postcards: Postcard[];
@@ -18,7 +19,7 @@ const FeaturedPostcards: React.FC<FeaturedPostcardsProps> = ({postcards}) => {
     .slice(0, 3);
   const [centre, left, right] = uniq([
     ...favourites,
-    ...getLastThree(postcards),
+    ...getLatestPostcards(postcards),
   ]);
 
   if (!centre) {

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import type {PostcardInput} from '../../domain/schemas';
 import {useAppDispatch} from '../../hooks/store';
 import {useDemoExit} from '../../hooks/useDemoExit';
@@ -13,13 +13,21 @@ export const useImport = () => {
   const exitDemo = useDemoExit();
   const {showFileError} = useDialogs();
   const runSingleFlight = useSingleFlight();
+  const isMountedRef = useRef(false);
   const [progress, setProgress] = useState<number | null>(null);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const runImport = async (inputs: PostcardInput[]) => {
     try {
       const postcards = await dispatch(prepareImport(inputs, setProgress));
-      // Leaving the screen cancels the import.
-      if (navigation.isFocused() && (await exitDemo())) {
+      // Leaving the screen or choosing another file cancels the import.
+      if (isMountedRef.current && (await exitDemo())) {
         dispatch(commitImport(postcards));
         navigation.popTo('PostcardList');
       }

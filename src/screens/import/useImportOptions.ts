@@ -21,7 +21,7 @@ const parseValues = (values: ImportValues) => {
   };
 };
 
-/** options is null while the year is invalid or no column feeds the name. */
+/** options is null while the year is invalid or no column is mapped to name. */
 export const useImportOptions = (spreadsheet: Spreadsheet) => {
   const [values, setValues] = useState<ImportValues>(() => ({
     mapping: suggestColumnMapping(spreadsheet),

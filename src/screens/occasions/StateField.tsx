@@ -11,6 +11,7 @@ const StateField: React.FC<OccasionFieldProps> = ({control}) => {
   return (
     <FieldFrame label="State" hint="Your own marker">
       <SegmentedControl
+        isFullWidth
         label="State"
         options={buildOptions(OCCASION_STATES)}
         value={field.value}

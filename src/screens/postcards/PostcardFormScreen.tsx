@@ -69,6 +69,7 @@ const PostcardFormScreen: React.FC<RootScreenProps<'PostcardForm'>> = ({
 
   return (
     <AppScreen
+      isUndoHidden
       header={
         <ScreenHeader
           title={editId ? 'Edit postcard' : 'New postcard'}

@@ -36,6 +36,7 @@ const PostcardListScreen: React.FC<RootScreenProps<'PostcardList'>> = ({
 
   return (
     <AppScreen
+      isUndoHidden={selectedIds !== null}
       header={
         selectedIds ? (
           <SelectionHeader

@@ -6,8 +6,14 @@ import {selectStatus} from '../../store/selectors';
 import NoticeSnackbar from './NoticeSnackbar';
 import SaveFailureBanner from './SaveFailureBanner';
 
+interface AppScreenProps extends ScreenProps {
+  /** Set while the screen holds ids or values that an undo could make stale. */
+  isUndoHidden?: boolean;
+}
+
 /** A screen of the stack, with the failed-save banner and the snackbar. */
-const AppScreen: React.FC<ScreenProps> = ({
+const AppScreen: React.FC<AppScreenProps> = ({
+  isUndoHidden,
   header,
   overlay,
   ...screenProps
@@ -24,7 +30,7 @@ const AppScreen: React.FC<ScreenProps> = ({
       }
       overlay={
         <>
-          {isFocused && <NoticeSnackbar />}
+          {isFocused && <NoticeSnackbar isUndoHidden={isUndoHidden} />}
           {overlay}
         </>
       }

@@ -4,16 +4,23 @@ import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {selectNotice} from '../../store/selectors';
 import {undoLastChange} from '../../store/undoThunks';
 
-const NoticeSnackbar: React.FC = () => {
+interface NoticeSnackbarProps {
+  isUndoHidden?: boolean;
+}
+
+const NoticeSnackbar: React.FC<NoticeSnackbarProps> = ({isUndoHidden}) => {
   const dispatch = useAppDispatch();
   const notice = useAppSelector(selectNotice);
+
+  if (!notice || (isUndoHidden && notice.undoableChange)) {
+    return null;
+  }
   return (
-    notice && (
-      <Snackbar
-        message={notice.message}
-        onUndo={notice.undoableChange && (() => dispatch(undoLastChange()))}
-      />
-    )
+    <Snackbar
+      key={notice.sequenceNumber}
+      message={notice.message}
+      onUndo={notice.undoableChange && (() => dispatch(undoLastChange()))}
+    />
   );
 };
 

@@ -5,14 +5,14 @@ import {MONTH_NAMES} from '../../domain/dates';
 
 const describeRhythm = (counts: number[]): string => {
   const maxCount = Math.max(...counts);
-  const fullestMonths = MONTH_NAMES.filter(
+  const maxCountMonthNames = MONTH_NAMES.filter(
     (_, index) => counts[index] === maxCount,
   );
-  switch (fullestMonths.length) {
+  switch (maxCountMonthNames.length) {
     case 1:
-      return `${fullestMonths[0]} was your fullest month.`;
+      return `${maxCountMonthNames[0]} was your fullest month.`;
     case 2:
-      return `${fullestMonths.join(' and ')} were your fullest months.`;
+      return `${maxCountMonthNames.join(' and ')} were your fullest months.`;
     default:
       return 'Occasions in each month.';
   }

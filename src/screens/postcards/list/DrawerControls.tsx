@@ -1,9 +1,9 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../../components/AppText';
 import EnumFilterChip from '../../../components/lists/EnumFilterChip';
 import FilterBar from '../../../components/lists/FilterBar';
 import ListControls from '../../../components/lists/ListControls';
+import ResultCount from '../../../components/lists/ResultCount';
 import SearchField from '../../../components/lists/SearchField';
 import {FORMATS, STATUSES} from '../../../domain/enums';
 import type {PostcardFilter} from '../../../domain/postcardQueries';
@@ -49,11 +49,13 @@ const DrawerControls: React.FC<DrawerControlsProps> = ({
         />
       </FilterBar>
       <View style={styles.summary}>
-        <AppText aria-live="polite" variant="label" color="textSecondary">
-          {resultCount === totalCount
-            ? total
-            : `${formatInteger(resultCount)} of ${total}`}
-        </AppText>
+        <ResultCount
+          text={
+            resultCount === totalCount
+              ? total
+              : `${formatInteger(resultCount)} of ${total}`
+          }
+        />
         <SortButton />
       </View>
     </ListControls>

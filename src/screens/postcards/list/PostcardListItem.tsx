@@ -101,7 +101,7 @@ const useStyles = makeStyles(({colors}) => ({
     top: 0,
     width: MIN_TOUCH_SIZE,
   },
-  rowAccessory: {marginTop: -MIN_TOUCH_SIZE / 2, right: 2, top: '50%'},
+  rowAccessory: {bottom: 0, height: 'auto', right: 2},
 }));
 
 export default React.memo(PostcardListItem);

@@ -23,7 +23,7 @@ export const useSelection = () => {
     [],
   );
 
-  // Going back ends selection mode. A reminder tap, which pops to Home, goes through.
+  // Going back ends selection mode. POP_TO, from a reminder tap, is dispatched unchanged.
   usePreventRemove(selectedIds !== null, ({data}) => {
     if (data.action.type === 'POP_TO') {
       navigation.dispatch(data.action);

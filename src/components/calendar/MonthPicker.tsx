@@ -14,13 +14,13 @@ import OptionGrid from './OptionGrid';
 const YEARS_PER_PAGE = 25;
 const MONTH_OPTIONS = MONTH_NAMES.map((label, value) => ({label, value}));
 
-interface MonthJumpProps {
+interface MonthPickerProps {
   yearMonth: string;
   onSelect: (yearMonth: string) => void;
 }
 
 /** Asks for a year, then for a month of that year. */
-const MonthJump: React.FC<MonthJumpProps> = ({yearMonth, onSelect}) => {
+const MonthPicker: React.FC<MonthPickerProps> = ({yearMonth, onSelect}) => {
   const maxYear = getCurrentYear();
   const initialYear = getYear(yearMonth);
   const [year, setYear] = useState<number | null>(null);
@@ -80,4 +80,4 @@ const MonthJump: React.FC<MonthJumpProps> = ({yearMonth, onSelect}) => {
   );
 };
 
-export default MonthJump;
+export default MonthPicker;
