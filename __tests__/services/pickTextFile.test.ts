@@ -76,3 +76,14 @@ it.each([
 
   expect(services.fileSystem.files.size).toBe(0);
 });
+
+it('resolves with empty text for an empty file without copying it', async () => {
+  const services = createFakeServices();
+  services.documentPicker.selectedFile = {
+    name: 'a.json',
+    size: 0,
+    createLocalCopy: () => Promise.reject(new Error('unexpected copy')),
+  };
+
+  expect(await pickTextFile(services, OPTIONS)).toMatchObject({text: ''});
+});

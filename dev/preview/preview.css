@@ -14,6 +14,7 @@ body {
 #root {
   display: flex;
   height: 100%;
+  overflow: clip;
 }
 
 * {

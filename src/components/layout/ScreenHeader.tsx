@@ -1,5 +1,6 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
+import {MAX_HEADER_FONT_SCALE} from '../../theme/metrics';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 
@@ -26,7 +27,10 @@ const ScreenHeader: React.FC<ScreenHeaderProps> = ({
     />
     <View style={styles.title}>
       {title !== undefined && (
-        <AppText role="heading" variant="header" maxFontSizeMultiplier={1.4}>
+        <AppText
+          role="heading"
+          variant="header"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {title}
         </AppText>
       )}

@@ -9,10 +9,10 @@ interface SectionHeaderProps {
 
 const SectionHeader: React.FC<SectionHeaderProps> = ({title, summary}) => (
   <View style={styles.header}>
-    <AppText role="heading" variant="title">
+    <AppText role="heading" variant="title" style={styles.text}>
       {title}
     </AppText>
-    <AppText variant="label" color="textSecondary">
+    <AppText variant="label" color="textSecondary" style={styles.text}>
       {summary}
     </AppText>
   </View>
@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
     paddingTop: 8,
   },
+  text: {maxWidth: '100%'},
 });
 
 export default SectionHeader;

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import {formatDate} from '../../domain/dates';
-import {SCREEN_MARGIN} from '../../theme/metrics';
+import {MAX_HEADER_FONT_SCALE, SCREEN_MARGIN} from '../../theme/metrics';
 import {joinParts} from '../../utils/text';
 
 interface HomeHeaderProps {
@@ -14,10 +14,16 @@ interface HomeHeaderProps {
 const HomeHeader: React.FC<HomeHeaderProps> = ({date, onOpenSettings}) => (
   <View style={styles.header}>
     <View style={styles.text}>
-      <AppText variant="label" color="textSecondary">
+      <AppText
+        variant="label"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {joinParts('Deckle', formatDate(date, 'ddd D MMMM'))}
       </AppText>
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+      <AppText
+        role="heading"
+        variant="display"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         Your drawer
       </AppText>
     </View>

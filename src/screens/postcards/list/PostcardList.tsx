@@ -1,5 +1,5 @@
 import React, {useCallback} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import VirtualList from '../../../components/lists/VirtualList';
 import type {PostcardFilter} from '../../../domain/postcardQueries';
 import type {Postcard} from '../../../domain/schemas';
@@ -9,6 +9,8 @@ import {editPostcard} from '../../../store/recordThunks';
 import {selectDrawerLayout, selectDrawerSort} from '../../../store/selectors';
 import {CARD_GAP} from '../../../theme/metrics';
 import PostcardListItem from './PostcardListItem';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
 
 interface PostcardListProps {
   postcards: Postcard[];
@@ -27,6 +29,7 @@ const PostcardList: React.FC<PostcardListProps> = ({
   const navigation = useRootNavigation();
   const layout = useAppSelector(selectDrawerLayout);
   const sort = useAppSelector(selectDrawerSort);
+  const {fontScale} = useWindowDimensions();
   const isGrid = layout === 'grid';
 
   const handleOpen = useCallback(
@@ -42,7 +45,7 @@ const PostcardList: React.FC<PostcardListProps> = ({
     <VirtualList
       key={layout}
       data={postcards}
-      numColumns={isGrid ? 2 : 1}
+      numColumns={isGrid && fontScale <= MAX_TWO_COLUMN_FONT_SCALE ? 2 : 1}
       style={isGrid ? styles.grid : undefined}
       scrollResetKey={JSON.stringify([filter, sort])}
       keyExtractor={postcard => postcard.id}
