@@ -11,3 +11,9 @@ it('decodes UTF-8', () => {
 it('throws URIError for bytes that are not UTF-8', () => {
   expect(() => decodeBase64('/9j/4A==')).toThrow(URIError);
 });
+
+it('decodes multi-byte text that is longer than one slice', () => {
+  const text = 'Łódź,東京📮'.repeat(20_000);
+
+  expect(decodeBase64(Buffer.from(text).toString('base64'))).toBe(text);
+});
