@@ -85,3 +85,13 @@ test('keeps the focused field in view when the form loses height', async ({
 
   await expect(app.getControl('textbox', 'Note')).toBeInViewport({ratio: 1});
 });
+
+test('sets a rating with a tap on its slider', async ({app}) => {
+  await app.launchApp();
+  await app.pressButtons('Log occasion');
+  const slider = app.getControl('slider', 'Keep match');
+
+  await slider.click({position: {x: 290, y: 22}});
+
+  await expect(slider).toHaveAttribute('aria-valuenow', '9');
+});

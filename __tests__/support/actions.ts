@@ -9,7 +9,7 @@ type Name = string | RegExp;
 
 export const getButton = (name: Name) => screen.getByRole('button', {name});
 
-export const pressControl = async (role: string, name: Name) => {
+const pressControl = async (role: string, name: Name) => {
   await userEvent.press(screen.getByRole(role, {name}));
   await advanceTime();
 };

@@ -50,6 +50,8 @@ export const POSTCARD_TOURS: Tour[] = [
       await inspectState('postcard-detail-entries');
       await app.pressButtons('Delete');
       await inspectState('postcard-delete');
+      await app.pressButtons('Cancel', 'Duplicate', 'Save', 'Yes', 'Back');
+      await inspectState('postcard-removed');
     },
   },
   {

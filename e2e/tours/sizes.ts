@@ -45,7 +45,6 @@ const LONGEST_TEXT_DRAWER = buildDrawer({
       condition: 'damaged',
     }),
   ],
-  settings: {lastExportAt: '2027-01-02T12:00:00.000Z'},
 });
 
 export const SIZE_TOURS: Tour[] = [
@@ -75,6 +74,10 @@ export const SIZE_TOURS: Tour[] = [
       await inspectState('one-record-drawer');
       await app.pressButtons(/^PC-0001/);
       await inspectState('one-record-detail');
+      await app.page.clock.setSystemTime('2027-12-01T09:00:00-08:00');
+      await app.launchApp();
+      await app.scrollToText(/Make a backup/);
+      await inspectState('one-record-export-overdue');
     },
   },
   {

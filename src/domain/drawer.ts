@@ -95,7 +95,7 @@ export const appendPostcards = (
   );
 };
 
-export interface PostcardUpdate {
+interface PostcardUpdate {
   ids: string[];
   changes: Partial<Omit<Postcard, 'id' | 'catalogueNo' | 'createdAt'>>;
 }

@@ -71,7 +71,7 @@ export const filterBackNotes = (
     ({type}) => !filter.type || type === filter.type,
   );
 
-export interface MonthGroup<Item> {
+interface MonthGroup<Item> {
   yearMonth: string;
   entries: Item[];
 }

@@ -6,7 +6,7 @@ import type {Entry, Postcard} from './schemas';
 const CATALOGUE_NO_PATTERN = /^(?:pc-?)?(\d+)$/;
 const PARTIAL_LABEL_PATTERN = /^pc(-\d{0,3})?$/;
 
-export interface SearchTerm {
+interface SearchTerm {
   text: string;
   /** Set when text can be read as a catalogue number: `7`, `pc7` or `pc-0007`. */
   catalogueNo?: number;

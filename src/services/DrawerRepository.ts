@@ -12,7 +12,7 @@ export const CORRUPT_FILE_NAME = 'drawer.corrupt.json';
 
 export type LoadFailure = 'invalid' | 'newerVersion' | 'unreadable';
 
-export type LoadResult =
+type LoadResult =
   | {status: 'valid'; drawer: Drawer}
   | {status: 'missing'}
   | {status: LoadFailure};

@@ -15,7 +15,7 @@ const LABEL_WIDTH = 76;
 const COUNT_WIDTH = 32;
 const CHEVRON_WIDTH = 24;
 
-export interface Bar {
+interface Bar {
   label: string;
   count: number;
   color: string;

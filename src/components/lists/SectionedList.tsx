@@ -4,7 +4,7 @@ import SectionHeader from '../layout/SectionHeader';
 import type {SegmentPosition} from './CardSegment';
 import VirtualList from './VirtualList';
 
-export interface Section<Item> {
+interface Section<Item> {
   title: string;
   summary: string;
   items: Item[];

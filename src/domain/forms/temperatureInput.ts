@@ -8,7 +8,7 @@ import {
   describeTemperatureRange,
 } from '../temperature';
 
-export interface TemperatureInput {
+interface TemperatureInput {
   text: string;
   unit: TemperatureUnit;
   /** The exact stored value, present until text is edited. */

@@ -11,7 +11,7 @@ import {isFilled, parseRows, type Row} from './parseRows';
 export type {Column, Row};
 
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
-export const MAX_IMPORT_ROWS = 20_000;
+const MAX_IMPORT_ROWS = 20_000;
 const MAX_IMPORT_COLUMNS = 256;
 
 export const NOT_UTF8_MESSAGE =

@@ -25,7 +25,7 @@ const describeStatuses = (postcards: Postcard[]): string => {
     .slice(0, MAX_STATUS_COUNT)
     .map(
       status =>
-        `${formatInteger(counts[status])} ${formatEnumLabel(status).toLowerCase()}`,
+        `${formatInteger(counts[status])}\u00a0${formatEnumLabel(status).toLowerCase()}`,
     );
   return joinParts(...phrases) || 'All in the drawer';
 };
