@@ -78,6 +78,21 @@ describe('from Settings', () => {
     expect(getImportedPostcards()).toHaveLength(0);
   });
 
+  it('uses the top row as headings on request', async () => {
+    await pickSpreadsheetFile('Meine Karten\nTitel;Ort\nHafen;Kiel\nDom;Ulm');
+    await pressButton('Use the top row as headings');
+
+    expect(getButton('Name: Titel')).toBeOnTheScreen();
+    expect(getButton('Import 2 postcards')).toBeOnTheScreen();
+  });
+
+  it('imports a row that was mistaken for headings on request', async () => {
+    await pickSpreadsheetFile('Pier,wartime\nBridge,1950\nMill,1960');
+    await pressButton('This file has no headings');
+
+    expect(getButton('Import 3 postcards')).toBeOnTheScreen();
+  });
+
   describe('the review', () => {
     beforeEach(() => pickSpreadsheetFile(CSV));
 

@@ -9,6 +9,7 @@ import type {AppServices} from './types';
 
 export interface SpreadsheetFile {
   name: string;
+  text: string;
   spreadsheet: Spreadsheet;
 }
 
@@ -20,5 +21,5 @@ export const pickSpreadsheet = async (
     maxBytes: MAX_IMPORT_BYTES,
     notUtf8Message: NOT_UTF8_MESSAGE,
   });
-  return file && {name: file.name, spreadsheet: readSpreadsheet(file.text)};
+  return file && {...file, spreadsheet: readSpreadsheet(file.text)};
 };

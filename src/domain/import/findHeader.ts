@@ -43,14 +43,19 @@ const isHeadingOf = (cell: string, values: string[]): boolean =>
     ? !values.includes(cell)
     : isFilled(cell) && isMajority(values, isTypedValue);
 
-/** Finds a header in any language: a row of words above years, numbers or enum values. */
-const inferHeader = (sampleRows: Row[]): Row | undefined => {
+/** Skips a title above the table. Returns -1 when no row is full. */
+const findFirstFullRowIndex = (sampleRows: Row[]): number => {
   const width = getModalWidth(sampleRows);
-  const index = sampleRows.findIndex(
+  return sampleRows.findIndex(
     ({cells}) =>
       width === 1 ||
       (cells.length >= width && cells.filter(isFilled).length > 1),
   );
+};
+
+/** Finds a header in any language: a row of words above years, numbers or enum values. */
+const inferHeader = (sampleRows: Row[]): Row | undefined => {
+  const index = findFirstFullRowIndex(sampleRows);
   if (index < 0 || isDataRow(sampleRows[index])) {
     return undefined;
   }
@@ -69,3 +74,17 @@ export const findHeader = (sampleRows: Row[]): Row | undefined =>
   maxBy(sampleRows.filter(isKnownHeader), row =>
     countKnownHeadings(row.cells),
   ) ?? inferHeader(sampleRows);
+
+/** hasHeader is the collector's choice, which overrides detection. */
+export const selectHeader = (
+  sampleRows: Row[],
+  hasHeader?: boolean,
+): Row | undefined => {
+  if (hasHeader === false) {
+    return undefined;
+  }
+  const header = findHeader(sampleRows);
+  return hasHeader && !header
+    ? sampleRows[Math.max(0, findFirstFullRowIndex(sampleRows))]
+    : header;
+};

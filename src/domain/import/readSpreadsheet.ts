@@ -5,7 +5,7 @@ import {POSTCARD_CSV_HEADINGS} from '../csv/exports';
 import {unescapeFormula} from '../csv/formulaEscape';
 import {buildColumns, type Column} from './buildColumns';
 import {detectDelimiter} from './detectDelimiter';
-import {findHeader, LAYOUT_SAMPLE_SIZE} from './findHeader';
+import {LAYOUT_SAMPLE_SIZE, selectHeader} from './findHeader';
 import {isFilled, parseRows, type Row} from './parseRows';
 
 export type {Column, Row};
@@ -74,11 +74,14 @@ const decodeCells = (cells: string[]): string[] =>
   dropRightWhile(cells, cell => cell === '').map(unescapeFormula);
 
 /** Throws InputError when text is not a CSV file with at least one data row. */
-export const readSpreadsheet = (text: string): Spreadsheet => {
+export const readSpreadsheet = (
+  text: string,
+  hasHeader?: boolean,
+): Spreadsheet => {
   assertCsvText(text);
   const allRows = parseCsv(text);
   const sampleRows = allRows.slice(0, LAYOUT_SAMPLE_SIZE);
-  const header = findHeader(sampleRows);
+  const header = selectHeader(sampleRows, hasHeader);
   const dataRows = header
     ? allRows.slice(allRows.indexOf(header) + 1)
     : allRows;

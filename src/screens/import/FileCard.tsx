@@ -1,6 +1,7 @@
 import {Card} from '@rneui/themed';
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
+import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import AirmailStripe from '../../components/artwork/AirmailStripe';
 import FigureRow from '../../components/FigureRow';
@@ -17,11 +18,18 @@ const formatFigure = (count?: number) =>
 interface FileCardProps {
   file: SpreadsheetFile;
   plan: ImportPlan | null;
+  onHeaderChange: (hasHeader: boolean) => void;
   onRemove: () => void;
 }
 
-const FileCard: React.FC<FileCardProps> = ({file, plan, onRemove}) => {
+const FileCard: React.FC<FileCardProps> = ({
+  file,
+  plan,
+  onHeaderChange,
+  onRemove,
+}) => {
   const {rows, headerRowNumber} = file.spreadsheet;
+  const hasHeader = headerRowNumber !== undefined;
   return (
     <Card containerStyle={styles.card}>
       <AirmailStripe edge="top" />
@@ -34,9 +42,7 @@ const FileCard: React.FC<FileCardProps> = ({file, plan, onRemove}) => {
           <AppText variant="caption" color="textSecondary">
             {joinParts(
               formatCount(rows.length, 'row'),
-              headerRowNumber
-                ? `headings in row ${headerRowNumber}`
-                : 'no headings',
+              hasHeader ? `headings in row ${headerRowNumber}` : 'no headings',
             )}
           </AppText>
         </View>
@@ -54,6 +60,16 @@ const FileCard: React.FC<FileCardProps> = ({file, plan, onRemove}) => {
           {value: formatFigure(plan?.skippedCount), label: 'skipped'},
         ]}
       />
+      <ActionButton
+        type="clear"
+        title={
+          hasHeader
+            ? 'This file has no headings'
+            : 'Use the top row as headings'
+        }
+        containerStyle={styles.headerButton}
+        onPress={() => onHeaderChange(!hasHeader)}
+      />
     </Card>
   );
 };
@@ -62,6 +78,7 @@ const styles = StyleSheet.create({
   card: {overflow: 'hidden'},
   file: {alignItems: 'center', flexDirection: 'row', gap: 10, marginRight: -10},
   text: {flex: 1},
+  headerButton: {marginBottom: -12, marginTop: -8},
 });
 
 export default FileCard;

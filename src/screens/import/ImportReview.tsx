@@ -19,10 +19,15 @@ import {useImportPlan} from './useImportPlan';
 
 interface ImportReviewProps {
   file: SpreadsheetFile;
+  onHeaderChange: (hasHeader: boolean) => void;
   onRemoveFile: () => void;
 }
 
-const ImportReview: React.FC<ImportReviewProps> = ({file, onRemoveFile}) => {
+const ImportReview: React.FC<ImportReviewProps> = ({
+  file,
+  onHeaderChange,
+  onRemoveFile,
+}) => {
   const navigation = useRootNavigation();
   const {spreadsheet} = file;
   const {values, updateValues, yearError, options} =
@@ -51,7 +56,12 @@ const ImportReview: React.FC<ImportReviewProps> = ({file, onRemoveFile}) => {
         )
       }>
       <FormScrollView>
-        <FileCard file={file} plan={plan} onRemove={onRemoveFile} />
+        <FileCard
+          file={file}
+          plan={plan}
+          onHeaderChange={onHeaderChange}
+          onRemove={onRemoveFile}
+        />
         <ColumnMappingCard
           columns={spreadsheet.columns}
           mapping={values.mapping}

@@ -2,6 +2,7 @@ import React, {useState} from 'react';
 import ActionButton from '../../components/ActionButton';
 import {useWaitForTask} from '../../context/BusyContext';
 import {useServices} from '../../context/ServicesContext';
+import {readSpreadsheet} from '../../domain/import/readSpreadsheet';
 import {useDialogs} from '../../hooks/useDialogs';
 import {
   pickSpreadsheet,
@@ -16,18 +17,33 @@ const ImportScreen: React.FC = () => {
   const {showFileError} = useDialogs();
   const [file, setFile] = useState<SpreadsheetFile | null>(null);
 
-  const handlePick = async () => {
+  const showFile = async (
+    readFile: () => SpreadsheetFile | Promise<SpreadsheetFile | null>,
+  ) => {
     try {
-      setFile(
-        await waitForTask('Opening the file…', pickSpreadsheet(services)),
-      );
+      setFile(await readFile());
     } catch (error) {
       await showFileError('Could not import', error);
     }
   };
 
+  const handlePick = () =>
+    showFile(() => waitForTask('Opening the file…', pickSpreadsheet(services)));
+
   if (file) {
-    return <ImportReview file={file} onRemoveFile={() => setFile(null)} />;
+    const handleHeaderChange = (hasHeader: boolean) =>
+      showFile(() => ({
+        ...file,
+        spreadsheet: readSpreadsheet(file.text, hasHeader),
+      }));
+    return (
+      <ImportReview
+        key={file.spreadsheet.headerRowNumber}
+        file={file}
+        onHeaderChange={handleHeaderChange}
+        onRemoveFile={() => setFile(null)}
+      />
+    );
   }
   return (
     <EmptyScreen
