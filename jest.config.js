@@ -19,7 +19,6 @@ module.exports = {
   preset: '@react-native/jest-preset',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
-    '@shopify/flash-list/jestSetup',
     '@shopify/react-native-skia/jestSetup',
   ],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],

@@ -6,14 +6,9 @@ export const getHeading = (name: string) => screen.getByRole('heading', {name});
 export const queryButton = (name: string | RegExp) =>
   screen.queryByRole('button', {name});
 
-// FlashList recycles its cells, so their order in the tree is not the display order.
-const getRowIndex = (element): number =>
-  element ? (element.props.index ?? getRowIndex(element.parent)) : 0;
-
 export const listButtonLabels = (name: RegExp): string[] =>
   screen
     .queryAllByRole('button', {name})
-    .sort((left, right) => getRowIndex(left) - getRowIndex(right))
     .map(button => button.props.accessibilityLabel);
 
 /** The catalogue labels of the Drawer's rows, in display order. */

@@ -38,8 +38,7 @@ div:has(> select:focus-visible) {
   outline: auto;
 }
 
-/* As on a phone, a covered screen keeps its layout. Rows of zero height would
-   make FlashList mount the whole list. */
+/* As on a phone, a covered screen keeps its layout, which its list measures. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;

@@ -1,5 +1,5 @@
-import type {ListRenderItem} from '@shopify/flash-list';
 import React, {useCallback, useMemo} from 'react';
+import type {ListRenderItem} from 'react-native';
 import SectionHeader from '../layout/SectionHeader';
 import type {SegmentPosition} from './CardSegment';
 import VirtualList from './VirtualList';
@@ -57,7 +57,7 @@ const SectionedList = <Item extends {id: string}>({
       data={rows}
       renderItem={renderItem}
       keyExtractor={row => (isSection(row) ? row.title : row.id)}
-      getItemType={row => (isSection(row) ? 'header' : 'item')}
+
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       scrollResetKey={scrollResetKey}

@@ -15,7 +15,6 @@ interface SwipeActionsProps {
   children: React.ReactNode;
 }
 
-/** Key this by record id, or a recycled list row appears open. */
 const SwipeActions: React.FC<SwipeActionsProps> = ({
   onDuplicate,
   onDelete,

@@ -1,39 +1,34 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
 import React, {useEffect, useRef} from 'react';
-import {StyleSheet} from 'react-native';
+import {FlatList, Keyboard, StyleSheet, type FlatListProps} from 'react-native';
 import {LIST_BOTTOM_PADDING, SCREEN_MARGIN} from '../../theme/metrics';
 
-// By default FlashList follows the first visible row when the order changes.
-const NO_POSITION_TRACKING = {disabled: true};
+// In viewport heights. Every mounted row can be replaced on a search keystroke.
+const WINDOW_SIZE = 5;
 
-interface VirtualListProps<Item> extends FlashListProps<Item> {
+interface VirtualListProps<Item> extends FlatListProps<Item> {
   /** The list scrolls to the top when this value changes. */
   scrollResetKey?: unknown;
 }
 
-// FlashList mutates its layout during render, so data must not come from a
-// transition or useDeferredValue: an interrupted render leaves stale indexes.
+// Not FlashList: version 2.3 throws on a stale row index when a search shortens data.
 const VirtualList = <Item,>({
   scrollResetKey,
   ...listProps
 }: VirtualListProps<Item>) => {
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<FlatList<Item>>(null);
 
   useEffect(() => {
-    listRef.current?.scrollToTop({animated: false});
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [scrollResetKey]);
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       contentContainerStyle={styles.content}
-      keyboardDismissMode="on-drag"
+
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_POSITION_TRACKING}
+      windowSize={WINDOW_SIZE}
+      onScrollBeginDrag={Keyboard.dismiss}
       {...listProps}
     />
   );

@@ -21,7 +21,6 @@ const BackNoteRow: React.FC<SectionRowProps<BackNote>> = ({item: backNote}) => {
   return (
     <CardSegment>
       <SwipeActions
-        key={id}
         onDuplicate={() =>
           navigation.navigate('BackNoteForm', {duplicateId: id})
         }

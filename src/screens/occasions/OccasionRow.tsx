@@ -27,7 +27,6 @@ const OccasionRow: React.FC<SectionRowProps<Occasion>> = ({
   return (
     <CardSegment {...position}>
       <SwipeActions
-        key={id}
         onDuplicate={() =>
           navigation.navigate('OccasionForm', {duplicateId: id})
         }

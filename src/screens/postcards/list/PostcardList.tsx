@@ -1,5 +1,5 @@
 import React, {useCallback} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import VirtualList from '../../../components/lists/VirtualList';
 import type {PostcardFilter} from '../../../domain/postcardQueries';
 import type {Postcard} from '../../../domain/schemas';
@@ -31,6 +31,7 @@ const PostcardList: React.FC<PostcardListProps> = ({
   const sort = useAppSelector(selectDrawerSort);
   const {fontScale} = useWindowDimensions();
   const isGrid = layout === 'grid';
+  const columnCount = isGrid && fontScale <= MAX_TWO_COLUMN_FONT_SCALE ? 2 : 1;
 
   const handleOpen = useCallback(
     (postcardId: string) => navigation.navigate('PostcardDetail', {postcardId}),
@@ -43,21 +44,23 @@ const PostcardList: React.FC<PostcardListProps> = ({
 
   return (
     <VirtualList
-      key={layout}
+      key={columnCount}
       data={postcards}
-      numColumns={isGrid && fontScale <= MAX_TWO_COLUMN_FONT_SCALE ? 2 : 1}
+      numColumns={columnCount}
       style={isGrid ? styles.grid : undefined}
       scrollResetKey={JSON.stringify([filter, sort])}
       keyExtractor={postcard => postcard.id}
       renderItem={({item}) => (
-        <PostcardListItem
-          postcard={item}
-          isTile={isGrid}
-          isSelected={selectedIds?.has(item.id)}
-          onOpen={handleOpen}
-          onToggleSelection={onToggleSelection}
-          onFavouriteChange={handleFavouriteChange}
-        />
+        <View style={{width: `${100 / columnCount}%`}}>
+          <PostcardListItem
+            postcard={item}
+            isTile={isGrid}
+            isSelected={selectedIds?.has(item.id)}
+            onOpen={handleOpen}
+            onToggleSelection={onToggleSelection}
+            onFavouriteChange={handleFavouriteChange}
+          />
+        </View>
       )}
     />
   );
