@@ -15,7 +15,12 @@ const DEV_IMPORTS = {
   message: 'Shipped code must not import dev/.',
 };
 const NATIVE_ADAPTER_IMPORTS = {
-  group: ['**/services/native', '**/services/native/**'],
+  group: [
+    '**/services/native',
+    '**/services/native/**',
+    './native',
+    './native/**',
+  ],
   message: 'Only index.js imports the native adapters.',
 };
 const SKIA_IMPORTS = {
@@ -34,7 +39,12 @@ const getUpperLayerImports = directory => {
   const layerIndex = LAYERS.findIndex(layer => layer.includes(directory));
   const upperDirectories = LAYERS.slice(0, layerIndex).flat();
   return {
-    group: ['**/App', ...upperDirectories.map(name => `**/../${name}/**`)],
+    group: [
+      '**/App',
+      '**/../navigation/*',
+      '!**/../navigation/types',
+      ...upperDirectories.map(name => `**/../${name}/**`),
+    ],
     message: `src/${directory} must not import a layer above it.`,
   };
 };
