@@ -88,7 +88,7 @@ describe('from Settings', () => {
 
   it('imports a row that was mistaken for headings on request', async () => {
     await pickSpreadsheetFile('Pier,wartime\nBridge,1950\nMill,1960');
-    await pressButton('This file has no headings');
+    await pressButton('Treat the headings as a card');
 
     expect(getButton('Import 3 postcards')).toBeOnTheScreen();
   });

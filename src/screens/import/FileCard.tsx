@@ -64,7 +64,7 @@ const FileCard: React.FC<FileCardProps> = ({
         type="clear"
         title={
           hasHeader
-            ? 'This file has no headings'
+            ? 'Treat the headings as a card'
             : 'Use the top row as headings'
         }
         containerStyle={styles.headerButton}
